@@ -1,0 +1,3 @@
+import type { Procedure } from '@parvis/contract/procedures/schema';
+
+export const identityProcedures: Procedure[] = [];
