@@ -1,0 +1,8 @@
+import type { ProcedureForm } from '@parvis/contract/procedures/schema';
+
+export const medicalOpinionForm: ProcedureForm = {
+  code: '14880',
+  version: '02',
+  title: 'Avis médical',
+  url: 'https://www.formulaires.service-public.gouv.fr/gf/cerfa_14880.do',
+};
