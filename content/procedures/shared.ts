@@ -2,7 +2,7 @@ import type { Question } from '@parvis/contract/procedures/schema';
 
 export const housingQuestion: Question = {
   id: 'housing',
-  label: 'Où habitez-vous ?',
+  label: 'Où habitez-vous ?',
   options: [
     { id: 'own', label: 'Dans un logement à mon nom', summary: 'Logement à mon nom' },
     { id: 'hosted', label: 'Chez un proche qui m’héberge', summary: 'Chez un proche' },

@@ -1,0 +1,4 @@
+import type { Command } from 'commander';
+import type { CommandContext } from '../cli/command-context';
+
+export function registerAlertCommands(_program: Command, _context: CommandContext): void {}

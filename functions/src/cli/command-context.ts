@@ -1,0 +1,5 @@
+import type { ServerContext } from '../context';
+
+export interface CommandContext extends ServerContext {
+  printLine(line: string): void;
+}

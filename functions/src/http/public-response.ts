@@ -1,0 +1,64 @@
+import type { Request, Response } from 'express';
+import { LRUCache } from 'lru-cache';
+import { gzipSync } from 'node:zlib';
+import { computeSha256 } from '../shared/hash';
+
+export const PUBLIC_CACHE_TTL_MS = 30_000;
+const MAX_CACHED_RESPONSE_COUNT = 500;
+
+interface EncodedJson {
+  body: Buffer;
+  gzippedBody: Buffer;
+  etag: string;
+}
+
+function encodeJson(data: unknown): EncodedJson {
+  const body = Buffer.from(JSON.stringify(data));
+  return { body, gzippedBody: gzipSync(body), etag: `W/"${computeSha256(body).slice(0, 32)}"` };
+}
+
+function sendEncodedJson(request: Request, response: Response, json: EncodedJson): void {
+  const isGzipAccepted = request.acceptsEncodings('gzip') === 'gzip';
+  // `no-cache` lets the phone's HTTP cache revalidate with the ETag on every request.
+  response.set({ ETag: json.etag, 'Cache-Control': 'public, no-cache' }).vary('Accept-Encoding');
+  if (isGzipAccepted) response.set('Content-Encoding', 'gzip');
+  response.type('json').send(isGzipAccepted ? json.gzippedBody : json.body);
+}
+
+/** Sends `data` with an ETag and gzip, uncached. */
+export function sendPublicJson(request: Request, response: Response, data: unknown): void {
+  sendEncodedJson(request, response, encodeJson(data));
+}
+
+export type MemoryCache<Value> = (key: string, load: () => Promise<Value>) => Promise<Value>;
+
+/** Concurrent reads of one key share one `load`, and a failure is not cached. */
+export function createMemoryCache<Value>(ttlMs = PUBLIC_CACHE_TTL_MS): MemoryCache<Value> {
+  const cache = new LRUCache<string, Promise<Value>>({
+    max: MAX_CACHED_RESPONSE_COUNT,
+    ttl: ttlMs,
+  });
+  return (key, load) => {
+    const cachedValue = cache.get(key);
+    if (cachedValue) return cachedValue;
+    const value = load();
+    cache.set(key, value);
+    value.catch(() => cache.delete(key));
+    return value;
+  };
+}
+
+export type CachedJsonSender = (
+  request: Request,
+  response: Response,
+  key: string,
+  load: () => Promise<unknown>,
+) => Promise<void>;
+
+/** Like `sendPublicJson`, with the encoded response held in memory under `key`. */
+export function createCachedJsonSender(): CachedJsonSender {
+  const readCache = createMemoryCache<EncodedJson>();
+  return async (request, response, key, load) => {
+    sendEncodedJson(request, response, await readCache(key, async () => encodeJson(await load())));
+  };
+}

@@ -1,0 +1,91 @@
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { createHmac } from 'node:crypto';
+import { z } from 'zod';
+import type { ServerContext } from '../context';
+import { HttpError } from '../http/errors';
+import { readSettings } from './settings';
+
+export const RATE_LIMIT_COLLECTION = 'rateLimits';
+export const HOUR_MS = 3_600_000;
+
+const settingsSchema = z.object({ HASH_SECRET: z.string().min(32) });
+
+/** At most `maxCount` events per `subject` in any window of `windowMs`. */
+export interface RateLimit {
+  name: string;
+  /** An address, token or other identifier. Only its keyed hash is stored. */
+  subject: string;
+  maxCount: number;
+  windowMs: number;
+}
+
+/** A hash that cannot be reversed by guessing `value` without `HASH_SECRET`. */
+export function computeKeyedHash({ environment }: ServerContext, value: string): string {
+  const { HASH_SECRET } = readSettings(environment, settingsSchema);
+  return createHmac('sha256', HASH_SECRET).update(value).digest('hex');
+}
+
+function getLimitReference(context: ServerContext, limit: RateLimit): DocumentReference {
+  const id = `${limit.name}-${computeKeyedHash(context, limit.subject)}`;
+  return context.firestore.collection(RATE_LIMIT_COLLECTION).doc(id);
+}
+
+/**
+ * Counts one event against every limit, or throws a 429 and counts none. It reads and then
+ * writes, so it must follow the transaction's other reads. Returns the event's timestamp.
+ */
+export async function consumeRateLimits(
+  context: ServerContext,
+  transaction: Transaction,
+  limits: RateLimit[],
+): Promise<number> {
+  const now = context.getNow().getTime();
+  const snapshots = await transaction.getAll(
+    ...limits.map((limit) => getLimitReference(context, limit)),
+  );
+  const windows = limits.map((limit, index) => {
+    const storedTimestamps: number[] = snapshots[index]?.get('timestamps') ?? [];
+    return { limit, timestamps: storedTimestamps.filter((time) => time > now - limit.windowMs) };
+  });
+
+  const delaysMs = windows
+    .filter(({ limit, timestamps }) => timestamps.length >= limit.maxCount)
+    .map(({ limit, timestamps }) => Math.min(...timestamps) + limit.windowMs - now);
+  if (delaysMs.length > 0) {
+    const retryAfterSeconds = Math.ceil(Math.max(...delaysMs) / 1000);
+    throw new HttpError(
+      429,
+      'rate_limited',
+      `Rate limit reached; retry in ${retryAfterSeconds} s`,
+      {
+        retryAfterSeconds,
+      },
+    );
+  }
+
+  for (const { limit, timestamps } of windows) {
+    transaction.set(getLimitReference(context, limit), {
+      timestamps: [...timestamps, now],
+      expiresAt: new Date(now + limit.windowMs),
+    });
+  }
+  return now;
+}
+
+/** Uncounts the event for which `consumeRateLimits` returned `timestamp`. */
+export async function refundRateLimits(
+  context: ServerContext,
+  transaction: Transaction,
+  limits: RateLimit[],
+  timestamp: number,
+): Promise<void> {
+  const references = limits.map((limit) => getLimitReference(context, limit));
+  for (const snapshot of await transaction.getAll(...references)) {
+    const timestamps: number[] = snapshot.get('timestamps') ?? [];
+    const eventIndex = timestamps.indexOf(timestamp);
+    if (eventIndex === -1) continue;
+    transaction.update(snapshot.ref, {
+      timestamps: timestamps.filter((_, index) => index !== eventIndex),
+    });
+  }
+}
