@@ -1,0 +1,37 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppearanceProvider } from './components/app/AppearanceProvider';
+import { AppShell } from './components/app/AppShell';
+import { ErrorBoundary } from './components/app/ErrorBoundary';
+import { SessionContext } from './hooks/use-session';
+import { useSessionLifecycle } from './hooks/use-session-lifecycle';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { AppServices } from './services/app-services';
+
+function SessionRoot({ services }: { services: AppServices }): ReactElement | null {
+  const session = useSessionLifecycle(services);
+  if (!session) return null;
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={session.queryClient}>
+        <AppShell>
+          <RootNavigator />
+        </AppShell>
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}
+
+export function App({ services }: { services: AppServices }): ReactElement {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      {/* The device's appearance serves the crash view, which shows without a session. */}
+      <AppearanceProvider theme="system" language={services.system.getLanguage()}>
+        <ErrorBoundary onError={services.system.hideSplashScreen}>
+          <SessionRoot services={services} />
+        </ErrorBoundary>
+      </AppearanceProvider>
+    </SafeAreaProvider>
+  );
+}

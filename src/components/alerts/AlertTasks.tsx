@@ -1,0 +1,3 @@
+export function AlertTasks(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LatestCampaignCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReportTasks(): null {
+  return null;
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { radii, sizes, spacing } from '../../constants/theme';
+import { createStylesHook } from '../../hooks/use-theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export interface SelectorProps<Value extends string> {
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A scrolling row of exclusive choices that extends through the screen's gutters. */
+export function FilterChips<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SelectorProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.content}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            hitSlop={spacing.xs}
+            onPress={() => onChange(option.value)}
+            style={[styles.chip, isSelected && styles.selectedChip]}
+          >
+            <AppText variant="detailStrong" color={isSelected ? 'onPrimary' : 'text'}>
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  scroll: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -sizes.gutter,
+    marginVertical: -spacing.xs,
+  },
+  content: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingVertical: spacing.xs },
+  chip: {
+    minHeight: 40,
+    paddingHorizontal: spacing.lg,
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedChip: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

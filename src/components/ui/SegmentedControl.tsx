@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { radii, spacing } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/use-layout';
+import { createStylesHook } from '../../hooks/use-theme';
+import { AppText } from './AppText';
+import { FilterChips, type SelectorProps } from './FilterChips';
+import { SlidingPill } from './SlidingPill';
+import { Touchable } from './Touchable';
+
+export function SegmentedControl<Value extends string>(props: SelectorProps<Value>): ReactElement {
+  const { options, value, onChange } = props;
+  const styles = useStyles();
+  if (useIsCompact()) return <FilterChips {...props} />;
+  const selectedIndex = options.findIndex((option) => option.value === value);
+
+  return (
+    <View style={styles.control}>
+      <View style={styles.segments} role="tablist">
+        <SlidingPill index={selectedIndex} count={options.length} />
+        {options.map((option, index) => (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={index === selectedIndex}
+            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <AppText
+              variant="detailStrong"
+              color={index === selectedIndex ? 'onPrimary' : 'textMuted'}
+              isCentered
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  control: {
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  segments: { flexDirection: 'row' },
+  segment: { flex: 1, minHeight: 40, padding: spacing.xs, justifyContent: 'center' },
+}));

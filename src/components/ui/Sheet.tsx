@@ -1,0 +1,97 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonStrings } from '../../constants/i18n/common';
+import { radii, sizes, spacing } from '../../constants/theme';
+import { useStrings } from '../../hooks/use-strings';
+import { createStylesHook } from '../../hooks/use-theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Rendered through a portal: keep an input's state in a child, or its cursor lags. */
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+  );
+}
+
+/** A bottom sheet above the tab bar, open for as long as it is mounted. */
+export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { close } = useStrings(commonStrings);
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Portal>
+      <GestureHandlerRootView
+        style={StyleSheet.absoluteFill}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+      >
+        <BottomSheet
+          accessible={false}
+          enablePanDownToClose
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + spacing.sm}
+          onClose={onClose}
+          backdropComponent={Backdrop}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+              <View style={styles.header}>
+                <View style={styles.titles}>
+                  <AppText variant="heading" role="heading">
+                    {title}
+                  </AppText>
+                  {subtitle ? (
+                    <AppText variant="detail" color="textMuted">
+                      {subtitle}
+                    </AppText>
+                  ) : null}
+                </View>
+                <IconButton icon="close" label={close} onPress={onClose} />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Portal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  background: { backgroundColor: colors.surface, borderRadius: radii.hero },
+  handle: { width: 44, backgroundColor: colors.inputBorder },
+  content: { gap: spacing.md, paddingHorizontal: sizes.gutter + spacing.xs },
+  header: { flexDirection: 'row', gap: spacing.sm },
+  titles: { flex: 1, justifyContent: 'center', gap: 2 },
+}));

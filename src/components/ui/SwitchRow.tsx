@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+import { useTheme } from '../../hooks/use-theme';
+import { ListRow, type ListRowProps } from './ListRow';
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      {...rowProps}
+      accessory={
+        <Switch
+          aria-label={rowProps.title}
+          value={isOn}
+          onValueChange={onChange}
+          trackColor={{ false: colors.inputBorder, true: colors.primary }}
+          thumbColor={colors.surface}
+          ios_backgroundColor={colors.inputBorder}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function VaultTasks(): null {
+  return null;
+}

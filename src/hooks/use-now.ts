@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+import { useOnForeground } from './use-foreground';
+
+const MINUTE_MS = 60_000;
+
+/** The current time, refreshed at the start of each minute and on return to the foreground. */
+export function useNow(): Date {
+  const [now, setNow] = useState(() => new Date());
+  useOnForeground(() => setNow(new Date()));
+  useEffect(() => {
+    const timer = setTimeout(() => setNow(new Date()), MINUTE_MS - (now.getTime() % MINUTE_MS));
+    return () => clearTimeout(timer);
+  }, [now]);
+  return now;
+}

@@ -1,0 +1,62 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { useServices } from '../hooks/use-session';
+import { useSetting } from '../hooks/use-settings';
+import { useTheme } from '../hooks/use-theme';
+import { PermissionsScreen } from '../screens/onboarding/PermissionsScreen';
+import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { createLinking } from './linking';
+import { MAIN_SCREENS, PUBLIC_SCREENS, type StackParamList } from './routes';
+import type { ScreenDefinition } from './screen-definition';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+function renderScreens(screens: Record<string, ScreenDefinition>): ReactElement[] {
+  return Object.entries(screens).map(([name, { getComponent, options }]) => (
+    <Stack.Screen
+      key={name}
+      name={name as keyof StackParamList}
+      getComponent={getComponent}
+      options={options}
+    />
+  ));
+}
+
+export function RootNavigator(): ReactElement {
+  const services = useServices();
+  const { isDark, colors } = useTheme();
+  const isOnboardingComplete = useSetting('isOnboardingComplete');
+  const linking = useMemo(
+    () => createLinking(services, isOnboardingComplete),
+    [services, isOnboardingComplete],
+  );
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [isDark, colors]);
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={navigationTheme}
+      onReady={services.system.hideSplashScreen}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isOnboardingComplete ? (
+          <>
+            <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+            {renderScreens(MAIN_SCREENS)}
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+            <Stack.Screen name="Permissions" getComponent={() => PermissionsScreen} />
+          </>
+        )}
+        {renderScreens(PUBLIC_SCREENS)}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

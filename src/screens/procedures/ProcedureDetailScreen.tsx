@@ -1,0 +1,3 @@
+export function ProcedureDetailScreen(): null {
+  return null;
+}

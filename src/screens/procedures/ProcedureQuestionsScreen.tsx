@@ -1,0 +1,3 @@
+export function ProcedureQuestionsScreen(): null {
+  return null;
+}

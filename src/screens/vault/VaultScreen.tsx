@@ -1,0 +1,3 @@
+export function VaultScreen(): null {
+  return null;
+}

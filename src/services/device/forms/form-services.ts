@@ -1,0 +1,5 @@
+export type FormServices = object;
+
+export function createDeviceFormServices(): FormServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type LicenceServices = object;
+
+export function createDeviceLicenceServices(): LicenceServices {
+  return {};
+}

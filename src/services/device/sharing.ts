@@ -1,0 +1,25 @@
+import * as Print from 'expo-print';
+import * as Sharing from 'expo-sharing';
+import { Share } from 'react-native';
+
+export type SharedMimeType = 'application/pdf' | 'image/jpeg';
+
+export interface SharingService {
+  shareText(message: string): Promise<void>;
+  shareFile(uri: string, mimeType: SharedMimeType): Promise<void>;
+  printPdf(uri: string): Promise<void>;
+}
+
+const UNIFORM_TYPE_IDENTIFIERS: Record<SharedMimeType, string> = {
+  'application/pdf': 'com.adobe.pdf',
+  'image/jpeg': 'public.jpeg',
+};
+
+export const deviceSharing: SharingService = {
+  async shareText(message) {
+    await Share.share({ message });
+  },
+  shareFile: (uri, mimeType) =>
+    Sharing.shareAsync(uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] }),
+  printPdf: (uri) => Print.printAsync({ uri }),
+};

@@ -1,0 +1,5 @@
+export type VaultServices = object;
+
+export function createDeviceVaultServices(): VaultServices {
+  return {};
+}
