@@ -1,0 +1,62 @@
+import type { Language } from '@parvis/contract/primitives';
+import type { Page } from 'playwright-core';
+import { commonStrings } from '../../src/constants/i18n/common';
+import { onboardingStrings } from '../../src/constants/i18n/onboarding';
+import { PREVIEW_STORAGE_KEYS } from '../stand-ins/preview/preview-storage-keys';
+
+/** Drives the preview as a resident would. */
+export class AppDriver {
+  constructor(
+    readonly page: Page,
+    readonly language: Language = 'fr',
+  ) {}
+
+  /** Taps the visible control whose accessible name contains `name`. */
+  async tap(
+    name: string | RegExp,
+    role: Parameters<Page['getByRole']>[0] = 'button',
+  ): Promise<void> {
+    await this.page.getByRole(role, { name }).filter({ visible: true }).last().click();
+  }
+
+  async fill(label: string, value: string): Promise<void> {
+    await this.page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(value);
+  }
+
+  async waitForText(text: string | RegExp): Promise<void> {
+    await this.page.getByText(text).filter({ visible: true }).first().waitFor();
+  }
+
+  /** Relaunches the app on a deep link path. */
+  async open(path: string): Promise<void> {
+    await this.page.goto(`/${path}`);
+  }
+
+  /** Sets the state of a permission from the next launch on. */
+  async setPermission(name: string, state: 'granted' | 'requestable' | 'blocked'): Promise<void> {
+    const key = `${PREVIEW_STORAGE_KEYS.permissionPrefix}${name}`;
+    await this.page.evaluate(`localStorage.setItem('${key}', '${state}')`);
+  }
+
+  /** Aborts every API request, or only those whose path starts with `path`. */
+  async failApi(path = ''): Promise<void> {
+    await this.page.route(`**/europe-west1/api/${path}**`, (route) => route.abort());
+  }
+
+  /** Leaves every API request, or only those whose path starts with `path`, unanswered. */
+  async stallApi(path = ''): Promise<void> {
+    await this.page.route(`**/europe-west1/api/${path}**`, () => undefined);
+  }
+
+  /** Chooses Isère and skips both permissions. */
+  async completeOnboarding(): Promise<void> {
+    const strings = onboardingStrings[this.language];
+    await this.open('');
+    await this.tap('Isère');
+    await this.waitForText(strings.notifications.title);
+    await this.tap(strings.skip);
+    await this.waitForText(strings.location.title);
+    await this.tap(strings.skip);
+    await this.page.getByRole('tab', { name: commonStrings[this.language].tabs.Home }).waitFor();
+  }
+}

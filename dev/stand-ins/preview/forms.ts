@@ -1,0 +1,5 @@
+import type { FormServices } from '../../../src/services/device/forms/form-services';
+
+export function createPreviewFormServices(): FormServices {
+  return {};
+}

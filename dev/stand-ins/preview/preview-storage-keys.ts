@@ -1,0 +1,1 @@
+export const PREVIEW_STORAGE_KEYS = { fontScale: 'fontScale', permissionPrefix: 'permission:' };
