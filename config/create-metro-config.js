@@ -6,6 +6,10 @@ function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
+  // An export inlines the EXPO_PUBLIC_ variables, so a changed value must miss the cache.
+  config.cacheVersion = JSON.stringify(
+    Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
+  );
   return config;
 }
 
