@@ -1,3 +1,5 @@
+import { readPdfFont } from '../../../dev/forms/pdf-font';
+
 export function createTestFormServices() {
-  return {};
+  return { loadPdfFont: async () => readPdfFont() };
 }
