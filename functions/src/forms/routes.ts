@@ -1,6 +1,29 @@
+import { formCodeSchema } from '@parvis/contract/procedures/schema';
 import { Router } from 'express';
+import { z } from 'zod';
 import type { ServerContext } from '../context';
+import { HttpError, parseInput } from '../http/errors';
+import { createBlankFormReader } from './repository';
+import { getFormFilename } from './sources';
 
-export function createFormRouter(_context: ServerContext): Router {
-  return Router();
+const formParametersSchema = z.object({ code: formCodeSchema });
+
+export function createFormRouter(context: ServerContext): Router {
+  const readBlankForm = createBlankFormReader(context);
+
+  return Router().get('/forms/:code', async (request, response) => {
+    const { code } = parseInput(formParametersSchema, request.params);
+    const form = await readBlankForm(code);
+    if (!form) {
+      throw new HttpError(404, 'form_not_found', `Form ${code} is not stored`, { field: 'code' });
+    }
+    response.attachment(getFormFilename(form)).set({
+      ETag: `"${form.version}-${form.sha256}"`,
+      'Cache-Control': 'public, no-cache',
+      'X-Form-Version': form.version,
+      'X-Form-Sha256': form.sha256,
+      'Access-Control-Expose-Headers': 'ETag, X-Form-Version, X-Form-Sha256',
+    });
+    response.send(form.bytes);
+  });
 }
