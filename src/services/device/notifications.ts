@@ -34,6 +34,12 @@ export interface NotificationService {
   subscribeToTaps(listener: (url: string) => void): () => void;
 }
 
+export function isRemoteNotification({
+  request: { trigger },
+}: Notifications.Notification): boolean {
+  return !!trigger && 'type' in trigger && trigger.type === 'push';
+}
+
 function getResponseUrl(response: Notifications.NotificationResponse | null): string | null {
   const url = response?.notification.request.content.data?.url;
   return typeof url === 'string' ? url : null;
@@ -52,12 +58,16 @@ async function scheduleNotification(
 
 export function createDeviceNotifications(): NotificationService {
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    async handleNotification(notification) {
+      // The app filters a foreground push and then shows its own copy, so the original is hidden.
+      const isShown = !isRemoteNotification(notification);
+      return {
+        shouldShowBanner: isShown,
+        shouldShowList: isShown,
+        shouldPlaySound: isShown,
+        shouldSetBadge: false,
+      };
+    },
   });
 
   return {

@@ -1,3 +1,23 @@
+function subscribe(listeners, listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
 export function createTestAlertServices() {
-  return {};
+  const messageListeners = new Set<(message) => void>();
+  const tokenListeners = new Set<(token: string) => void>();
+  let token = 'test-push-token';
+  return {
+    pushChannel: {
+      register: jest.fn(async () => ({ token, platform: 'ios' })),
+      unregister: jest.fn().mockResolvedValue(undefined),
+      onMessage: (listener) => subscribe(messageListeners, listener),
+      onToken: (listener) => subscribe(tokenListeners, listener),
+      deliverMessage: (message) => messageListeners.forEach((listener) => listener(message)),
+      rotateToken(newToken) {
+        token = newToken;
+        tokenListeners.forEach((listener) => listener(token));
+      },
+    },
+  };
 }

@@ -1,5 +1,10 @@
-export type AlertServices = object;
+import { devicePushChannel, type PushChannel } from './push-channel';
+
+export interface AlertServices {
+  /** Without a channel, the phone is treated as unable to receive pushes. */
+  pushChannel?: PushChannel;
+}
 
 export function createDeviceAlertServices(): AlertServices {
-  return {};
+  return { pushChannel: devicePushChannel };
 }
