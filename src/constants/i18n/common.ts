@@ -23,13 +23,13 @@ export const commonStrings = defineDictionary(
     },
     loadError: {
       offlineTitle: 'Vous êtes hors ligne',
-      offlineText: 'Retrouvez du réseau : le contenu s’affichera aussitôt.',
+      offlineText: 'Retrouvez du réseau : le contenu s’affichera aussitôt.',
       failedTitle: 'Le service ne répond pas',
       failedText: 'Le problème ne vient pas de vous. Réessayez dans un instant.',
     },
     crash: {
       title: 'Un problème est survenu',
-      text: 'Vos données sont conservées. Réessayez ; en cas d’urgence, appelez le 112.',
+      text: 'Vos données sont conservées. Réessayez ; en cas d’urgence, appelez le 112.',
     },
     tabs: {
       Home: 'Accueil',

@@ -9,7 +9,7 @@ export const onboardingStrings = defineDictionary(
     skip: 'Plus tard',
     notifications: {
       title: 'Recevez les alertes',
-      text: 'Crue, neige, route coupée : la préfecture vous prévient. Parvis vous rappelle aussi quand un papier va expirer.',
+      text: 'Crue, neige, route coupée : la préfecture vous prévient. Parvis vous rappelle aussi quand un papier va expirer.',
       allow: 'Autoriser les notifications',
       promise: 'Aucune publicité. Vous choisissez les types d’alertes dans les réglages.',
     },

@@ -3,6 +3,7 @@ import { AlertBanners } from '../../components/alerts/AlertBanners';
 import { HomeHero } from '../../components/home/HomeHero';
 import { TileGrid } from '../../components/home/TileGrid';
 import { LatestCampaignCard } from '../../components/news/LatestCampaignCard';
+import { ResumeCard } from '../../components/procedures/ResumeCard';
 import { Screen } from '../../components/ui/Screen';
 
 export function HomeScreen(): ReactElement {
@@ -11,6 +12,7 @@ export function HomeScreen(): ReactElement {
       <HomeHero />
       <AlertBanners />
       <TileGrid />
+      <ResumeCard />
       <LatestCampaignCard />
     </Screen>
   );
