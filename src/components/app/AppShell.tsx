@@ -8,6 +8,7 @@ import { AlertTasks } from '../alerts/AlertTasks';
 import { ReportTasks } from '../reports/ReportTasks';
 import { VaultTasks } from '../vault/VaultTasks';
 import { AppearanceProvider } from './AppearanceProvider';
+import { OfflineDataSync } from './OfflineDataSync';
 import { ToastHost } from './ToastHost';
 
 /** Everything that needs an open session: screens, overlays and background tasks. */
@@ -28,6 +29,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
       <ToastHost />
       {isOnboardingComplete && (
         <>
+          <OfflineDataSync />
           <AlertTasks />
           <ReportTasks />
           <VaultTasks />

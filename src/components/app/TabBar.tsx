@@ -13,7 +13,7 @@ import type { TabParamList } from '../../navigation/routes';
 import { AppText } from '../ui/AppText';
 import { CountBadge } from '../ui/CountBadge';
 import { Icon, type IconName } from '../ui/Icon';
-import { SlidingPill } from '../ui/SlidingPill';
+import { getLabelFlex, SlidingPill } from '../ui/SlidingPill';
 import { Touchable } from '../ui/Touchable';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
@@ -46,7 +46,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
         <BlurView intensity={40} tint={isDark ? 'dark' : 'light'} style={styles.blur} />
       )}
       <View style={styles.tabs} role="tablist">
-        <SlidingPill index={state.index} count={state.routes.length} />
+        <SlidingPill index={state.index} labels={Object.values(tabs)} />
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParamList;
           const isSelected = index === state.index;
@@ -61,7 +61,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={tabs[name]}
               onPress={() => selectTab(route)}
-              style={styles.tab}
+              style={[styles.tab, { flex: getLabelFlex(tabs[name]) }]}
             >
               <View>
                 <Icon name={TAB_ICONS[name]} color={color} size={22} />
@@ -70,7 +70,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               <AppText
                 allowFontScaling={false}
                 numberOfLines={1}
-                style={[styles.label, { color, fontSize: isNarrow ? 9.5 : 11, lineHeight: 14 }]}
+                style={[styles.label, { color, fontSize: isNarrow ? 10 : 11, lineHeight: 14 }]}
               >
                 {tabs[name]}
               </AppText>
@@ -97,6 +97,6 @@ const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
   },
   blur: { position: 'absolute', inset: 0, borderRadius: radii.pill, overflow: 'hidden' },
   tabs: { flex: 1, flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
+  tab: { alignItems: 'center', justifyContent: 'center', gap: 1 },
   label: { fontFamily: fontFamilies.bold, letterSpacing: -0.2 },
 }));

@@ -5,7 +5,7 @@ import { useIsCompact } from '../../hooks/use-layout';
 import { createStylesHook } from '../../hooks/use-theme';
 import { AppText } from './AppText';
 import { FilterChips, type SelectorProps } from './FilterChips';
-import { SlidingPill } from './SlidingPill';
+import { getLabelFlex, SlidingPill } from './SlidingPill';
 import { Touchable } from './Touchable';
 
 export function SegmentedControl<Value extends string>(props: SelectorProps<Value>): ReactElement {
@@ -17,7 +17,7 @@ export function SegmentedControl<Value extends string>(props: SelectorProps<Valu
   return (
     <View style={styles.control}>
       <View style={styles.segments} role="tablist">
-        <SlidingPill index={selectedIndex} count={options.length} />
+        <SlidingPill index={selectedIndex} labels={options.map(({ label }) => label)} />
         {options.map((option, index) => (
           <Touchable
             key={option.value}
@@ -25,7 +25,7 @@ export function SegmentedControl<Value extends string>(props: SelectorProps<Valu
             aria-selected={index === selectedIndex}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, { flex: getLabelFlex(option.label) }]}
           >
             <AppText
               variant="detailStrong"
@@ -50,5 +50,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   segments: { flexDirection: 'row' },
-  segment: { flex: 1, minHeight: 40, padding: spacing.xs, justifyContent: 'center' },
+  segment: { minHeight: 40, paddingVertical: spacing.xs, justifyContent: 'center' },
 }));

@@ -3,7 +3,7 @@ import { defineDictionary } from './dictionary';
 export const procedureStrings = defineDictionary(
   {
     title: 'Mes démarches',
-    subtitle: (count: number) => `${count} démarches, même hors ligne`,
+    subtitle: (count: number) => `${count} fiches, même hors ligne`,
     search: 'Rechercher une démarche',
     allOffices: 'Tous les guichets',
     allCategories: 'Toutes',
@@ -34,7 +34,7 @@ export const procedureStrings = defineDictionary(
     showDocuments: (count: number) => (count > 1 ? `Voir mes ${count} pièces` : 'Voir ma pièce'),
     documents: 'Vos pièces',
     progress: (doneCount: number, totalCount: number) =>
-      `${doneCount} sur ${totalCount} ${doneCount > 1 ? 'prêtes' : 'prête'}`,
+      `${doneCount} ${doneCount > 1 ? 'prêtes' : 'prête'} sur ${totalCount}`,
     obtainOnline: (label: string) => `Obtenir en ligne : ${label}`,
     completeTitle: 'Votre dossier est complet',
     completeText: 'Toutes les pièces de votre liste sont prêtes.',
@@ -57,7 +57,7 @@ export const procedureStrings = defineDictionary(
   },
   {
     title: 'My procedures',
-    subtitle: (count) => `${count} procedures, even offline`,
+    subtitle: (count) => `${count} guides, even offline`,
     search: 'Search procedures',
     allOffices: 'All offices',
     allCategories: 'All',

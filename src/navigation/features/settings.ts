@@ -1,7 +1,13 @@
+import { DepartmentScreen } from '../../screens/settings/DepartmentScreen';
+import { InformationScreen } from '../../screens/settings/InformationScreen';
 import type { ScreenDefinitions } from '../screen-definition';
 
 export type SettingsParamList = {
-  Privacy: undefined;
+  Department: undefined;
+  Information: { page: 'privacy' | 'accessibility' | 'about' };
 };
 
-export const settingsScreens: Partial<ScreenDefinitions<SettingsParamList>> = {};
+export const settingsScreens: ScreenDefinitions<SettingsParamList> = {
+  Department: { getComponent: () => DepartmentScreen },
+  Information: { getComponent: () => InformationScreen },
+};

@@ -1,0 +1,24 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useEmergencyContacts } from '../../hooks/emergency/use-emergency-contacts';
+import { useOffices } from '../../hooks/offices/use-offices';
+import { useProcedures } from '../../hooks/procedures/use-procedures';
+
+/** Leaves the launch and the resident's first tap to the screens. */
+const START_DELAY_MS = 2000;
+
+function OfflineQueries(): null {
+  useProcedures();
+  useOffices();
+  useEmergencyContacts();
+  return null;
+}
+
+/** Caches what must work offline, even if its screen has never been opened. */
+export function OfflineDataSync(): ReactElement | null {
+  const [isStarted, setIsStarted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsStarted(true), START_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isStarted ? <OfflineQueries /> : null;
+}
