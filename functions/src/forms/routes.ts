@@ -3,6 +3,8 @@ import { Router } from 'express';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { HttpError, parseInput } from '../http/errors';
+import { parseJsonBody } from '../http/json-body';
+import { createSendFormsHandler } from './email/send-forms-route';
 import { createBlankFormReader } from './repository';
 import { getFormFilename } from './sources';
 
@@ -10,8 +12,11 @@ const formParametersSchema = z.object({ code: formCodeSchema });
 
 export function createFormRouter(context: ServerContext): Router {
   const readBlankForm = createBlankFormReader(context);
+  const router = Router();
 
-  return Router().get('/forms/:code', async (request, response) => {
+  router.post('/sendForms', parseJsonBody(), createSendFormsHandler(context, readBlankForm));
+
+  router.get('/forms/:code', async (request, response) => {
     const { code } = parseInput(formParametersSchema, request.params);
     const form = await readBlankForm(code);
     if (!form) {
@@ -26,4 +31,6 @@ export function createFormRouter(context: ServerContext): Router {
     });
     response.send(form.bytes);
   });
+
+  return router;
 }
