@@ -115,7 +115,8 @@ function createFactBlock({ label, value, detail }: Fact, isLast: boolean, styles
     lines: [...wrapText(value, styles.strong, width), ...wrapText(detail, styles.detail, width)],
     indent: FACT_INDENT,
     spaceAfter: isLast ? SECTION_GAP : ITEM_GAP,
-    decorate: (page, top) => page.drawText(label, { ...styles.detail, x: PAGE_MARGIN, y: top - 11.5 }),
+    decorate: (page, top) =>
+      page.drawText(label, { ...styles.detail, x: PAGE_MARGIN, y: top - 11.5 }),
   };
 }
 
@@ -162,7 +163,11 @@ function createBlocks(content: EmailContent, styles: Styles): Block[] {
   ];
 }
 
-function drawFooters(document: PDFDocument, { title, language }: EmailContent, style: TextStyle): void {
+function drawFooters(
+  document: PDFDocument,
+  { title, language }: EmailContent,
+  style: TextStyle,
+): void {
   document.getPages().forEach((page, index, pages) => {
     const pageNumber = EMAIL_STRINGS[language].pageNumber(index + 1, pages.length);
     const x = PAGE_WIDTH - PAGE_MARGIN - style.font.widthOfTextAtSize(pageNumber, style.size);

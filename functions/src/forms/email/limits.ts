@@ -50,7 +50,9 @@ export function listSendLimits(
     pickOverallShard(settings.FORMS_EMAIL_OVERALL_LIMIT),
   ];
   if (ownerId) {
-    limits.push(createHourlyLimit('installation', ownerId, settings.FORMS_EMAIL_INSTALLATION_LIMIT));
+    limits.push(
+      createHourlyLimit('installation', ownerId, settings.FORMS_EMAIL_INSTALLATION_LIMIT),
+    );
   }
   return limits;
 }

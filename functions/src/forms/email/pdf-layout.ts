@@ -47,7 +47,8 @@ export interface Block {
 }
 
 export function parseHexColor(hexColor: string): Color {
-  const getChannel = (index: number): number => parseInt(hexColor.slice(index, index + 2), 16) / 255;
+  const getChannel = (index: number): number =>
+    parseInt(hexColor.slice(index, index + 2), 16) / 255;
   return rgb(getChannel(1), getChannel(3), getChannel(5));
 }
 

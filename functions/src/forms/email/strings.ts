@@ -24,7 +24,7 @@ const fr = {
   },
   documents: (count: number) => (count > 1 ? `Vos ${count} pièces` : 'Votre pièce'),
   getDocument: 'Obtenir en ligne',
-  forms: (count: number) => (count > 1 ? 'Vos formulaires' : 'Votre formulaire'),
+  forms: (count: number): string => (count > 1 ? 'Vos formulaires' : 'Votre formulaire'),
   attachedForm: (filename: string) => `Joint à l’e-mail : ${filename}`,
   linkedForm: 'Ce formulaire n’a pas pu être joint. Téléchargez-le sur le site officiel.',
   downloadForm: 'Télécharger le formulaire',

@@ -1,0 +1,78 @@
+import { defineDictionary } from './dictionary';
+
+export const formsEmailStrings = defineDictionary(
+  {
+    title: 'Recevoir le dossier',
+    subtitle: 'À imprimer ou à remplir sur ordinateur.',
+    subtitleWithoutForms: 'À imprimer ou à lire sur ordinateur.',
+    checklist: 'Votre liste de pièces',
+    tailoredChecklist: 'PDF · selon votre situation',
+    commonChecklist: 'PDF · liste commune',
+    guide: 'Les étapes et les liens',
+    guideDetail: 'Aucun formulaire à télécharger',
+    emailLabel: 'Adresse e-mail',
+    emailPlaceholder: 'nom@exemple.fr',
+    emailErrors: {
+      empty: 'Saisissez votre adresse e-mail.',
+      invalid: 'Saisissez une seule adresse, comme nom@exemple.fr.',
+      refused: 'Cette adresse a été refusée. Vérifiez-la ou essayez-en une autre.',
+    },
+    suggestion: { prefix: 'Vouliez-vous dire ', suffix: ' ?' },
+    remember: 'Retenir mon adresse',
+    send: 'Envoyer',
+    sending: 'Envoi en cours…',
+    sent: (email: string) => `Dossier envoyé à ${email}`,
+    offline: 'Vous êtes hors ligne. Retrouvez du réseau pour envoyer le dossier.',
+    failureToasts: {
+      failed: 'Envoi impossible, réessayez plus tard',
+      unconfirmed: 'Envoi impossible à confirmer',
+      rateLimited: 'Trop d’envois pour le moment',
+      outdated: 'Envoi impossible pour cette démarche',
+      refused: 'Envoi impossible à cette adresse',
+    },
+    failureAdvice: {
+      failed: 'Le service ne répond pas. En attendant, votre liste reste dans l’application.',
+      unconfirmed: 'Le dossier est peut-être parti. Regardez vos e-mails avant de le renvoyer.',
+      outdated: 'Cette démarche a changé. Vérifiez votre situation et votre liste, puis réessayez.',
+      rateLimited: (time: string) =>
+        `Vous pourrez renvoyer un dossier à ${time}. Si vous en attendez un, regardez dans vos indésirables.`,
+    },
+  },
+  {
+    title: 'Get the file by e-mail',
+    subtitle: 'To print, or to fill in on a computer.',
+    subtitleWithoutForms: 'To print, or to read on a computer.',
+    checklist: 'Your document checklist',
+    tailoredChecklist: 'PDF · for your situation',
+    commonChecklist: 'PDF · common list',
+    guide: 'The steps and links',
+    guideDetail: 'No form to download',
+    emailLabel: 'E-mail address',
+    emailPlaceholder: 'name@example.com',
+    emailErrors: {
+      empty: 'Enter your e-mail address.',
+      invalid: 'Enter one valid address, like name@example.com.',
+      refused: 'This address was refused. Check it or try another.',
+    },
+    suggestion: { prefix: 'Did you mean ', suffix: '?' },
+    remember: 'Remember my address',
+    send: 'Send',
+    sending: 'Sending…',
+    sent: (email) => `Sent to ${email}`,
+    offline: 'You are offline. Reconnect to send the file.',
+    failureToasts: {
+      failed: 'Could not send, try later',
+      unconfirmed: 'Could not confirm the sending',
+      rateLimited: 'Too many e-mails for now',
+      outdated: 'Could not send this procedure',
+      refused: 'Could not send to this address',
+    },
+    failureAdvice: {
+      failed: 'The service is not responding. Meanwhile, your checklist stays in the app.',
+      unconfirmed: 'The file may be on its way. Check your inbox before you send it again.',
+      outdated: 'This procedure has changed. Check your situation and your list, then try again.',
+      rateLimited: (time) =>
+        `You can send again at ${time}. If you are expecting a file, check your spam folder.`,
+    },
+  },
+);
