@@ -1,3 +1,8 @@
+import { APP_RETURN_URL } from '@parvis/contract/licence/constants';
+
+/** By default the resident closes the browser. */
 export function createTestLicenceServices() {
-  return {};
+  return {
+    identityBrowser: { returnUrl: APP_RETURN_URL, openSession: jest.fn().mockResolvedValue(null) },
+  };
 }

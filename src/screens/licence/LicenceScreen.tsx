@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { LicenceSkeleton } from '../../components/licence/LicenceSkeleton';
+import { LookupSection } from '../../components/licence/LookupSection';
+import { PointsSection } from '../../components/licence/PointsSection';
+import { LoadErrorState } from '../../components/ui/LoadErrorState';
+import { Screen } from '../../components/ui/Screen';
+import { licenceStrings } from '../../constants/i18n/licence';
+import { useLicenceRecords } from '../../hooks/licence/use-licence-records';
+import { useSectionScroll } from '../../hooks/licence/use-section-scroll';
+import { useStrings } from '../../hooks/use-strings';
+
+export function LicenceScreen(): ReactElement {
+  const { title } = useStrings(licenceStrings);
+  const { data: records, isPending, isError, refetch } = useLicenceRecords();
+  const { scrollRef, handleSectionLayout, revealSection } = useSectionScroll();
+  return (
+    <Screen title={title} scrollRef={scrollRef}>
+      {isPending && <LicenceSkeleton />}
+      {isError && <LoadErrorState onRetry={() => void refetch()} />}
+      {records && (
+        <>
+          <PointsSection balance={records.balance} />
+          <LookupSection
+            lookup={records.lookup}
+            onLayout={handleSectionLayout}
+            onSettled={revealSection}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
