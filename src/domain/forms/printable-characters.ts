@@ -11,14 +11,14 @@ const UNPRINTABLE_CHARACTER = new RegExp(
 );
 
 /** Composes accents and turns each run of white space into one space. */
-export function normalizeText(text: string): string {
+export function cleanText(text: string): string {
   return text.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
 export function findUnprintableCharacter(text: string): string | undefined {
-  return normalizeText(text).match(UNPRINTABLE_CHARACTER)?.[0];
+  return cleanText(text).match(UNPRINTABLE_CHARACTER)?.[0];
 }
 
 export function replaceUnprintableCharacters(text: string): string {
-  return normalizeText(text).replace(UNPRINTABLE_CHARACTER, '?');
+  return cleanText(text).replace(UNPRINTABLE_CHARACTER, '?');
 }
