@@ -1,20 +1,23 @@
-export interface Coordinates {
-  lat: number;
-  lng: number;
+import { computeDistanceKm, hasCoordinates, type Coordinates } from '@parvis/contract/distance';
+
+export type { Coordinates };
+
+export interface WithDistance<Item> {
+  item: Item;
+  /** Null if the phone's position or the item's is unknown. */
+  distanceKm: number | null;
 }
 
-const EARTH_RADIUS_KM = 6371.0088;
-
-function convertToRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
-}
-
-/** Great-circle distance by the haversine formula. */
-export function computeDistanceKm(from: Coordinates, to: Coordinates): number {
-  const haversine =
-    Math.sin(convertToRadians(to.lat - from.lat) / 2) ** 2 +
-    Math.cos(convertToRadians(from.lat)) *
-      Math.cos(convertToRadians(to.lat)) *
-      Math.sin(convertToRadians(to.lng - from.lng) / 2) ** 2;
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
+/** Nearest first. Items without a distance come last, in their original order. */
+export function sortByDistance<Item extends Partial<Coordinates>>(
+  items: Item[],
+  position: Coordinates | null,
+): WithDistance<Item>[] {
+  const getSortKey = ({ distanceKm }: WithDistance<Item>): number => distanceKm ?? Number.MAX_VALUE;
+  return items
+    .map((item) => ({
+      item,
+      distanceKm: position && hasCoordinates(item) ? computeDistanceKm(position, item) : null,
+    }))
+    .sort((first, second) => getSortKey(first) - getSortKey(second));
 }

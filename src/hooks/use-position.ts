@@ -24,6 +24,7 @@ export function usePosition(): PositionState {
     queryFn: () => runWithTimeout(location.getPosition(), POSITION_TIMEOUT_MS),
     enabled: isGranted,
     staleTime: POSITION_MAX_AGE_MS,
+    refetchOnReconnect: false,
   });
   const locate = (): void => void (isGranted ? query.refetch() : permission.request());
 

@@ -1,4 +1,39 @@
+import { departmentCodeSchema } from '@parvis/contract/departments';
+import { CONTACT_KINDS } from '@parvis/contract/emergency/constants';
 import type { Command } from 'commander';
+import { z } from 'zod';
 import type { CommandContext } from '../cli/command-context';
+import { getDepartment } from '../departments/repository';
+import { parseInput } from '../http/errors';
+import { readTextSource } from '../shared/read-text-source';
+import { CONTACT_COLUMNS } from './contact-row';
+import { parseContacts } from './parse-contacts';
+import { replaceContacts } from './repository';
 
-export function registerEmergencyCommands(_program: Command, _context: CommandContext): void {}
+const MAX_BYTE_COUNT = 2_000_000;
+
+const importOptionsSchema = z.object({
+  department: departmentCodeSchema,
+  maxDistance: z.coerce.number().positive(),
+});
+
+export function registerEmergencyCommands(program: Command, context: CommandContext): void {
+  program
+    .command('contacts')
+    .description('manage the emergency centres')
+    .command('import')
+    .description('replace the centres of a department')
+    .argument('<file_or_url>', `CSV with the columns ${CONTACT_COLUMNS.join(', ')}`)
+    .requiredOption('--department <code>', 'the department to import')
+    .option('--max-distance <km>', 'refuse a centre this far from the median position', '100')
+    .action(async (source: string, options: unknown) => {
+      const { department, maxDistance } = parseInput(importOptionsSchema, options);
+      const { code } = await getDepartment(context, department);
+      const contacts = parseContacts(await readTextSource(source, MAX_BYTE_COUNT), maxDistance);
+      await replaceContacts(context, code, contacts);
+      const kindCounts = CONTACT_KINDS.map(
+        (kind) => `${contacts.filter((contact) => contact.kind === kind).length} ${kind}`,
+      );
+      context.printLine(`Department ${code}: imported ${kindCounts.join(', ')}.`);
+    });
+}

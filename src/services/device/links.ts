@@ -1,6 +1,7 @@
 import * as Clipboard from 'expo-clipboard';
 import * as Linking from 'expo-linking';
 import * as WebBrowser from 'expo-web-browser';
+import { Platform } from 'react-native';
 
 export interface LinkService {
   /** Hands `url` to another app (`tel:`, `sms:`, maps). Rejects if none accepts it. */
@@ -14,9 +15,18 @@ export interface LinkService {
   subscribeToUrls(listener: (url: string) => void): () => void;
 }
 
+/** iOS asks before it dials, and reports Cancel as a failure to open `url`. */
+async function isCancelledCall(url: string): Promise<boolean> {
+  return Platform.OS === 'ios' && url.startsWith('tel:') && Linking.canOpenURL(url);
+}
+
 export const deviceLinks: LinkService = {
   async openUrl(url) {
-    await Linking.openURL(url);
+    try {
+      await Linking.openURL(url);
+    } catch (error) {
+      if (!(await isCancelledCall(url))) throw error;
+    }
   },
   async openWebPage(url) {
     await WebBrowser.openBrowserAsync(url);

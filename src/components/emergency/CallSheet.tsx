@@ -1,0 +1,133 @@
+import type { NationalNumber } from '@parvis/content/emergency/national-numbers';
+import { hasCoordinates } from '@parvis/contract/distance';
+import { NATIONAL_PHONES } from '@parvis/contract/emergency/constants';
+import type { EmergencyContact } from '@parvis/contract/emergency/schema';
+import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { commonStrings } from '../../constants/i18n/common';
+import { emergencyStrings } from '../../constants/i18n/emergency';
+import { locationStrings } from '../../constants/i18n/location';
+import { useOpenDirections } from '../../hooks/use-directions';
+import { useServices } from '../../hooks/use-session';
+import { useLanguage, useStrings } from '../../hooks/use-strings';
+import type { Position } from '../../services/device/location';
+import { createCallUrl, createSmsUrl } from '../../utils/app-urls';
+import { formatPositionForSms } from '../../utils/format-location';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+import { CopyNumberSheet } from './CopyNumberSheet';
+import { NumberDisplay } from './NumberDisplay';
+
+export type CallTarget = NationalNumber | EmergencyContact;
+
+type Line = Pick<NationalNumber, 'phone' | 'channel'>;
+
+interface CallSheetProps {
+  target: CallTarget;
+  /** Prefills an SMS. */
+  position?: Position | null;
+  onClose: () => void;
+}
+
+interface ActionProps {
+  onDial: (line: Line) => void;
+}
+
+function CallButton({
+  phone,
+  variant = 'danger',
+  onDial,
+}: ActionProps & { phone: string; variant?: 'danger' | 'primary' }): ReactElement {
+  const { confirm } = useStrings(emergencyStrings).call;
+  const onPress = (): void => onDial({ phone, channel: 'voice' });
+  return <Button variant={variant} icon="call" label={confirm(phone)} onPress={onPress} />;
+}
+
+function NationalActions({
+  number,
+  hasPosition,
+  onDial,
+}: ActionProps & { number: NationalNumber; hasPosition: boolean }): ReactElement {
+  const strings = useStrings(emergencyStrings).call;
+  if (number.channel === 'voice') return <CallButton phone={number.phone} onDial={onDial} />;
+  return (
+    <>
+      <Notice icon="sms" text={hasPosition ? strings.smsOnlyWithPosition : strings.smsOnly} />
+      <Button
+        variant="danger"
+        icon="sms"
+        label={strings.confirmSms(number.phone)}
+        onPress={() => onDial(number)}
+      />
+    </>
+  );
+}
+
+/** A centre's own line may go unanswered, so its national number is offered beside it. */
+function CentreActions({
+  centre,
+  onDial,
+}: ActionProps & { centre: EmergencyContact }): ReactElement {
+  const strings = useStrings(emergencyStrings).call;
+  const { directions } = useStrings(locationStrings);
+  const openDirections = useOpenDirections();
+  // A life-threatening poisoning goes to the Samu, not to the national poison line.
+  const emergencyPhone = NATIONAL_PHONES[centre.kind === 'poison' ? 'medical' : centre.kind];
+  return (
+    <>
+      {centre.hasPublicLine ? (
+        <>
+          <Notice icon="info-outline" text={strings.mayBeUnanswered(emergencyPhone)} />
+          <CallButton phone={centre.phone} variant="primary" onDial={onDial} />
+          <CallButton phone={emergencyPhone} onDial={onDial} />
+        </>
+      ) : (
+        <>
+          <Notice icon="info-outline" text={strings.noPublicLine(centre.phone)} />
+          <CallButton phone={centre.phone} onDial={onDial} />
+        </>
+      )}
+      {hasCoordinates(centre) && (
+        <Button
+          variant="tinted"
+          icon="directions"
+          label={directions}
+          onPress={() => openDirections(centre)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The confirmation before a call or an SMS. */
+export function CallSheet({ target, position, onClose }: CallSheetProps): ReactElement {
+  const language = useLanguage();
+  const { smsBody } = useStrings(emergencyStrings).call;
+  const { cancel } = useStrings(commonStrings);
+  const { links } = useServices();
+  const [failedLine, setFailedLine] = useState<Line | null>(null);
+  if (failedLine) return <CopyNumberSheet {...failedLine} onClose={onClose} />;
+
+  function dialLine({ phone, channel }: Line): void {
+    const body = position ? smsBody(formatPositionForSms(position)) : '';
+    const url = channel === 'sms' ? createSmsUrl(phone, body, Platform.OS) : createCallUrl(phone);
+    links.openUrl(url).then(onClose, () => setFailedLine({ phone, channel }));
+  }
+
+  const isNational = 'texts' in target;
+  const { name, detail } = isNational
+    ? target.texts[language]
+    : { name: target.name, detail: target.address };
+  return (
+    <Sheet title={name} subtitle={detail} onClose={onClose}>
+      <NumberDisplay phone={target.phone} />
+      {isNational ? (
+        <NationalActions number={target} hasPosition={Boolean(position)} onDial={dialLine} />
+      ) : (
+        <CentreActions centre={target} onDial={dialLine} />
+      )}
+      <Button variant="tinted" tone="grey" label={cancel} onPress={onClose} />
+    </Sheet>
+  );
+}

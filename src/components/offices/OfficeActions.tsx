@@ -1,0 +1,74 @@
+import type { Office } from '@parvis/contract/offices/schema';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { locationStrings } from '../../constants/i18n/location';
+import { officeStrings } from '../../constants/i18n/offices';
+import { spacing } from '../../constants/theme';
+import { useOpenDirections } from '../../hooks/use-directions';
+import { useIsCompact } from '../../hooks/use-layout';
+import { useLinks } from '../../hooks/use-links';
+import { useServices } from '../../hooks/use-session';
+import { useStrings } from '../../hooks/use-strings';
+import { useTheme } from '../../hooks/use-theme';
+import { createCallUrl } from '../../utils/app-urls';
+import { CopyNumberSheet } from '../emergency/CopyNumberSheet';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon, type IconName } from '../ui/Icon';
+
+interface ActionTileProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+function ActionTile({ icon, label, onPress }: ActionTileProps): ReactElement {
+  const { colors } = useTheme();
+  const isCompact = useIsCompact();
+  return (
+    <Card label={label} onPress={onPress} style={isCompact ? styles.wideTile : styles.tile}>
+      <Icon name={icon} color={colors.primary} />
+      <AppText variant="tile" color="primary" isCentered>
+        {label}
+      </AppText>
+    </Card>
+  );
+}
+
+/** Directions, then Call and Book online where the office offers them. */
+export function OfficeActions({ office }: { office: Office }): ReactElement {
+  const strings = useStrings(officeStrings).detail;
+  const { directions } = useStrings(locationStrings);
+  const { links } = useServices();
+  const { openWebPage } = useLinks();
+  const openDirections = useOpenDirections();
+  const [hasCallFailed, setHasCallFailed] = useState(false);
+  const { phone, bookingUrl } = office;
+  return (
+    <View style={[styles.actions, !useIsCompact() && styles.row]}>
+      <ActionTile icon="directions" label={directions} onPress={() => openDirections(office)} />
+      {phone && (
+        <ActionTile
+          icon="call"
+          label={strings.call}
+          onPress={() =>
+            void links.openUrl(createCallUrl(phone)).catch(() => setHasCallFailed(true))
+          }
+        />
+      )}
+      {bookingUrl && (
+        <ActionTile icon="event" label={strings.book} onPress={() => openWebPage(bookingUrl)} />
+      )}
+      {phone && hasCallFailed && (
+        <CopyNumberSheet phone={phone} channel="voice" onClose={() => setHasCallFailed(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  tile: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
+  wideTile: { flexDirection: 'row', alignItems: 'center' },
+});
