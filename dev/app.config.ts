@@ -1,4 +1,7 @@
 import 'tsx/cjs';
 import { createAppConfig } from '../config/create-app-config';
 
-export default { ...createAppConfig('..'), web: { favicon: '../assets/icon.png' } };
+export default {
+  ...createAppConfig('..', { isDevelopment: true }),
+  web: { favicon: '../assets/icon.png' },
+};
