@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { z } from 'zod';
-import { getClientNetwork } from '../../../functions/src/http/client-identity';
-import { readChunks, writeChunks } from '../../../functions/src/shared/chunks';
-import { readSettings } from '../../../functions/src/shared/settings';
-import { startServer } from '../../support/server';
+import { getClientNetwork } from '../../functions/src/http/client-identity';
+import { readChunks, writeChunks } from '../../functions/src/shared/chunks';
+import { readSettings } from '../../functions/src/shared/settings';
+import { startServer } from '../support/server';
 
 it('reads back bytes that span several chunks', async () => {
   const { firestore } = (await startServer()).context;

@@ -4,5 +4,5 @@ export const medicalOpinionForm: ProcedureForm = {
   code: '14880',
   version: '02',
   title: 'Avis médical',
-  url: 'https://www.formulaires.service-public.gouv.fr/gf/cerfa_14880.do',
+  url: 'https://www.service-public.gouv.fr/simulateur/calcul/14880',
 };

@@ -103,7 +103,7 @@ export const minorExitAuthorisation: Procedure = {
       code: '15646',
       version: '01',
       title: 'Autorisation de sortie du territoire',
-      url: 'https://www.formulaires.service-public.gouv.fr/gf/cerfa_15646.do',
+      url: 'https://www.service-public.gouv.fr/simulateur/calcul/15646-01',
     },
   ],
   onlineOptions: [
