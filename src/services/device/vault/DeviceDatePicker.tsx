@@ -1,6 +1,6 @@
 import type { Language } from '@parvis/contract/primitives';
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useMemo, type ReactElement } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { createLocalDate, getCalendarDate } from '../../../domain/vault/calendar-date';
 
@@ -17,27 +17,41 @@ export interface DatePickerProps {
 /** Noon exists on every day, whatever the daylight saving rules. */
 const NOON = 12;
 
-/** Inline wheels on iOS, and a dialog on Android that opens on mount. */
-export default function DeviceDatePicker({
-  value,
-  label,
-  language,
-  onChange,
-  onClose,
-}: DatePickerProps): ReactElement {
-  const date = useMemo(() => createLocalDate(value, NOON), [value]);
+function InlineDatePicker({ value, label, language, onChange }: DatePickerProps): ReactElement {
   return (
     <DateTimePicker
       mode="date"
       display="spinner"
-      value={date}
+      value={createLocalDate(value, NOON)}
       locale={language === 'fr' ? 'fr-FR' : 'en-GB'}
       accessibilityLabel={label}
-      onValueChange={(_event, selectedDate) => {
-        if (Platform.OS === 'android') onClose();
-        onChange(getCalendarDate(selectedDate));
-      }}
-      onDismiss={onClose}
+      onValueChange={(_event, date) => onChange(getCalendarDate(date))}
     />
   );
+}
+
+/** Uses the imperative API, because the component resets the open dialog on each render. */
+function DialogDatePicker({ value, onChange, onClose }: DatePickerProps): null {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      display: 'spinner',
+      value: createLocalDate(value, NOON),
+      onValueChange(_event, date) {
+        onClose();
+        onChange(getCalendarDate(date));
+      },
+      onDismiss: onClose,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
+}
+
+export default function DeviceDatePicker(props: DatePickerProps): ReactElement {
+  const Picker = Platform.OS === 'android' ? DialogDatePicker : InlineDatePicker;
+  return <Picker {...props} />;
 }

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import type { VaultDocument } from '../../domain/vault/document';
+import { useDocuments } from '../../hooks/vault/use-documents';
+import { Screen } from '../ui/Screen';
+import { VaultPlaceholder } from './VaultPlaceholder';
+
+interface DocumentLoaderProps {
+  documentId: string;
+  children: (document: VaultDocument) => ReactElement;
+}
+
+export function DocumentLoader({ documentId, children }: DocumentLoaderProps): ReactElement {
+  const query = useDocuments();
+  const document = query.data?.find(({ id }) => id === documentId);
+  if (document) return children(document);
+  return (
+    <Screen>
+      <VaultPlaceholder query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { vaultStrings } from '../../constants/i18n/vault';
+import { useStrings } from '../../hooks/use-strings';
+import { useDrafts } from '../../hooks/vault/use-documents';
+import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
+import { TabHeader } from '../ui/TabHeader';
+
+/** The tab's header, and the offer to resume a form that was open when the app was ended. */
+export function VaultHeader(): ReactElement {
+  const navigation = useNavigation();
+  const { title, subtitle, add, draft } = useStrings(vaultStrings);
+  const [draftDocumentId] = useDrafts();
+  const openEditor = (documentId: string | null): void =>
+    navigation.navigate('VaultEditor', documentId === null ? undefined : { documentId });
+
+  return (
+    <>
+      <TabHeader
+        icon="badge"
+        tone="violet"
+        title={title}
+        subtitle={subtitle}
+        action={
+          <IconButton icon="add" variant="primary" label={add} onPress={() => openEditor(null)} />
+        }
+      />
+      {draftDocumentId !== undefined && (
+        <Notice
+          icon="edit-note"
+          title={draft.title}
+          text={draft.text}
+          action={{ label: draft.resume, onPress: () => openEditor(draftDocumentId) }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { defineDictionary } from './dictionary';
+
+export const vaultShareStrings = defineDictionary(
+  {
+    title: 'Partager le document',
+    subtitle: 'Par e-mail, SMS ou une autre application',
+    recipient: 'Destinataire du filigrane (facultatif)',
+    recipientPlaceholder: 'Agence, employeur, banque…',
+    recipientHint: 'Son nom et la date barrent le PDF, pour décourager toute réutilisation.',
+    sharePdf: 'Partager en PDF',
+    shareImage: { front: 'Recto en image', back: 'Verso en image' },
+    imageCaption: 'Ou une seule face, sans filigrane',
+    failed: 'Le fichier n’a pas pu être partagé. Vérifiez l’espace libre, puis réessayez.',
+    watermark: (recipient: string, date: string) => `Copie destinée à ${recipient}, le ${date}`,
+    fileNames: {
+      passport: 'passeport',
+      id_card: 'carte-identite',
+      driving_licence: 'permis-de-conduire',
+      residence_permit: 'titre-de-sejour',
+      hunting_licence: 'permis-de-chasser',
+      other: 'document',
+      front: 'recto',
+      back: 'verso',
+    },
+  },
+  {
+    title: 'Share the document',
+    subtitle: 'By e-mail, SMS or another app',
+    recipient: 'Watermark recipient (optional)',
+    recipientPlaceholder: 'Agency, employer, bank…',
+    recipientHint: 'Their name and the date run across the PDF, to discourage reuse.',
+    sharePdf: 'Share as a PDF',
+    shareImage: { front: 'Front as an image', back: 'Back as an image' },
+    imageCaption: 'Or one side, without a watermark',
+    failed: 'The file could not be shared. Check your free space, then try again.',
+    watermark: (recipient, date) => `Copy for ${recipient}, ${date}`,
+    fileNames: {
+      passport: 'passport',
+      id_card: 'id-card',
+      driving_licence: 'driving-licence',
+      residence_permit: 'residence-permit',
+      hunting_licence: 'hunting-licence',
+      other: 'document',
+      front: 'front',
+      back: 'back',
+    },
+  },
+);
