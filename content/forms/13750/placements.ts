@@ -30,19 +30,19 @@ function placeParty(prefix: string, lines: PartyLines): Placement[] {
       female: [284.4, lines.kind, 7.6, 7.6],
     }),
     placeBoxes(`${prefix}_siret`, 14, [prefix === 'holder' ? 402 : 403.6, lines.siret, 159, 11]),
-    placeText(`${prefix}_floor`, [83.5, lines.floor, 237, 10]),
-    placeText(`${prefix}_building`, [325.8, lines.floor, 235, 10]),
+    placeText(`${prefix}_floor`, [83.5, lines.floor, 237, 9]),
+    placeText(`${prefix}_building`, [325.8, lines.floor, 235, 9]),
     ...placeStreet(`${prefix}_street`, {
-      number: [84, lines.street, 43, 9],
-      extension: [132.6, lines.street, 50, 9],
-      type: [189, lines.street, 77, 9],
-      name: [272.6, lines.street, 288, 9],
+      number: [84, lines.street, 43, 7.5],
+      extension: [132.6, lines.street, 50, 7.5],
+      type: [189, lines.street, 77, 7.5],
+      name: [272.6, lines.street, 288, 7.5],
     }),
-    placeText(`${prefix}_locality`, [83.5, lines.locality, 259, 9]),
-    placeText(`${prefix}_phone`, [347.5, lines.locality, 213, 9]),
-    placeBoxes(`${prefix}_postcode`, 5, [83.5, lines.city, 57, 9]),
-    placeText(`${prefix}_city`, [149.2, lines.city, 194, 9]),
-    placeText(`${prefix}_email`, [347.5, lines.city, 213, 9]),
+    placeText(`${prefix}_locality`, [83.5, lines.locality, 259, 7.5]),
+    placeText(`${prefix}_phone`, [347.5, lines.locality, 213, 7.5]),
+    placeBoxes(`${prefix}_postcode`, 5, [83.5, lines.city, 57, 7.5]),
+    placeText(`${prefix}_city`, [149.2, lines.city, 194, 7.5]),
+    placeText(`${prefix}_email`, [347.5, lines.city, 213, 7.5]),
   ];
 }
 
@@ -120,7 +120,7 @@ const holderPlacements: Placement[] = [
   placeBoxes('holderCount', 2, [450.6, 421, 28.4, 12]),
   placeText('coHolder_name', [82, 411, 161.5, 10]),
   placeText('coHolder_usageName', [254.3, 411, 139, 10]),
-  placeBoxes('coHolder_siret', 14, [402, 411, 159, 10]),
+  placeBoxes('coHolder_siret', 14, [402, 411, 159, 8.5]),
 ];
 
 const rentalPlacements: Placement[] = [
@@ -133,7 +133,7 @@ const rentalPlacements: Placement[] = [
     city: 287.3,
   }),
   placeText(listBirthNameFieldIds('lessor'), [83, 359.4, 309, 10]),
-  placeText('lessor_usageName', [398.7, 359.4, 163, 10]),
+  placeText('lessor_usageName', [398.7, 359.4, 163, 7.5]),
   ...placeParty('lessee', {
     kind: 247,
     siret: 250.3,
@@ -143,7 +143,7 @@ const rentalPlacements: Placement[] = [
     city: 163.9,
   }),
   placeText(listBirthNameFieldIds('lessee'), [83.5, 236.3, 309, 10]),
-  placeText('lessee_usageName', [399.3, 236.3, 163, 10]),
+  placeText('lessee_usageName', [399.3, 236.3, 163, 7.5]),
 ];
 
 export const placements: Placement[] = [
@@ -158,7 +158,7 @@ export const placements: Placement[] = [
   ...vehiclePlacements,
   ...holderPlacements,
   ...rentalPlacements,
-  placeText('signature_city', [54.5, 118, 46.5, 12]),
-  placeText('signature_date', [115, 118, 46, 12]),
+  placeText('signature_city', [54.5, 119, 46.5, 16]),
+  placeText('signature_date', [115, 118.5, 46, 12]),
   ...placeCheckbox('refusesMarketing', [163.9, 55.8, 6.2, 6.2]),
 ];

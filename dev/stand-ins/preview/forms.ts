@@ -8,5 +8,8 @@ export function createPreviewFormServices(): FormServices {
       const response = await fetch(Asset.fromModule(PlusJakartaSans_500Medium).uri);
       return new Uint8Array(await response.arrayBuffer());
     },
+    async openPdf(uri) {
+      window.open(uri, '_blank', 'noopener');
+    },
   };
 }

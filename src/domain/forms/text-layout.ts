@@ -1,6 +1,6 @@
 import type { BoxGroup, Rectangle } from '@parvis/contract/forms/definition';
 
-const MAX_FONT_SIZE = 10;
+const MAX_FONT_SIZE = 9;
 const SHRINK_FACTOR = 0.96;
 const HORIZONTAL_PADDING = 2;
 /** As fractions of the font size. */

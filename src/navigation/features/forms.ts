@@ -1,7 +1,10 @@
+import { FormFillScreen } from '../../screens/forms/FormFillScreen';
 import type { ScreenDefinitions } from '../screen-definition';
 
 export type FormParamList = {
   FormFill: { formCode: string; draftId?: string };
 };
 
-export const formScreens: Partial<ScreenDefinitions<FormParamList>> = {};
+export const formScreens: ScreenDefinitions<FormParamList> = {
+  FormFill: { getComponent: () => FormFillScreen, path: 'forms/:formCode' },
+};

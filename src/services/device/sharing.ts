@@ -15,11 +15,22 @@ const UNIFORM_TYPE_IDENTIFIERS: Record<SharedMimeType, string> = {
   'image/jpeg': 'public.jpeg',
 };
 
+/** iOS rejects when the resident closes the print dialog without printing. */
+function isPrintCancellation(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+}
+
 export const deviceSharing: SharingService = {
   async shareText(message) {
     await Share.share({ message });
   },
   shareFile: (uri, mimeType) =>
     Sharing.shareAsync(uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] }),
-  printPdf: (uri) => Print.printAsync({ uri }),
+  async printPdf(uri) {
+    try {
+      await Print.printAsync({ uri });
+    } catch (error) {
+      if (!isPrintCancellation(error)) throw error;
+    }
+  },
 };

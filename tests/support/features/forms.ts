@@ -1,5 +1,8 @@
 import { readPdfFont } from '../../../dev/forms/pdf-font';
 
 export function createTestFormServices() {
-  return { loadPdfFont: async () => readPdfFont() };
+  return {
+    loadPdfFont: async () => readPdfFont(),
+    openPdf: jest.fn().mockResolvedValue(undefined),
+  };
 }
