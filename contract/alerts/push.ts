@@ -22,15 +22,16 @@ export const pushRegistrationResponseSchema = z.object({
 
 export const pushRemovalResponseSchema = z.object({ isRegistered: z.literal(false) });
 
-/** The data of a push, less its `url`. FCM accepts only string values. */
+/** The data of a push. FCM accepts only string values. */
 export const pushDataSchema = z.object({
   alertId: alertSchema.shape.id,
   departmentCode: alertSchema.shape.departmentCode,
   category: alertSchema.shape.category,
   severity: alertSchema.shape.severity,
+  url: z.string().startsWith('parvis://alerts/'),
 });
 
 export type PushDevice = z.infer<typeof pushDeviceSchema>;
+export type PushData = z.infer<typeof pushDataSchema>;
 export type PushRegistration = z.infer<typeof pushRegistrationSchema>;
 export type PushRegistrationResponse = z.infer<typeof pushRegistrationResponseSchema>;
-export type PushData = z.infer<typeof pushDataSchema>;

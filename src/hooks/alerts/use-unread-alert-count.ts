@@ -1,3 +1,9 @@
+import { useNow } from '../use-now';
+import { useUnreadPredicate } from './use-alert-reads';
+import { useAlerts } from './use-alerts';
+
 export function useUnreadAlertCount(): number {
-  return 0;
+  const { data: alerts = [] } = useAlerts();
+  const isUnread = useUnreadPredicate(useNow());
+  return alerts.filter(isUnread).length;
 }
