@@ -10,6 +10,8 @@ const PUSH_TIMEOUT_MS = 60_000;
 async function pressConsoleButton(path) {
   const response = await fetch(`http://${LOOPBACK_HOST}:${PORTS.console}/api/push/${path}`, {
     method: 'POST',
+    // The console closes an idle connection while the app is loading.
+    headers: { Connection: 'close' },
   });
   expect(response.status).toBe(200);
 }
