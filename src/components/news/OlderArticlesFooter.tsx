@@ -13,26 +13,31 @@ export function OlderArticlesFooter({ query }: { query: NewsListQuery }): ReactE
   const { older } = useStrings(newsStrings);
   const { retry } = useStrings(commonStrings);
   const { colors } = useTheme();
-  const { hasNextPage, isError, isFetching } = query;
 
-  if (hasNextPage && (isFetching || !isError)) {
+  if (query.isFetchingNextPage) {
     return (
       <ActivityIndicator color={colors.primary} aria-label={older.loading} style={styles.footer} />
     );
   }
+  if (!query.hasNextPage) {
+    return (
+      <AppText variant="detail" color="textMuted" isCentered style={styles.footer}>
+        {older.end}
+      </AppText>
+    );
+  }
   return (
     <View style={styles.footer}>
-      <AppText variant="detail" color="textMuted" isCentered>
-        {hasNextPage ? older.failed : older.end}
-      </AppText>
-      {hasNextPage && (
-        <Button
-          variant="tinted"
-          icon="refresh"
-          label={retry}
-          onPress={() => void query.fetchNextPage()}
-        />
+      {query.isFetchNextPageError && (
+        <AppText variant="detail" color="textMuted" isCentered>
+          {older.failed}
+        </AppText>
       )}
+      <Button
+        variant="tinted"
+        label={query.isFetchNextPageError ? retry : older.load}
+        onPress={() => void query.fetchNextPage()}
+      />
     </View>
   );
 }

@@ -18,6 +18,7 @@ export const newsStrings = defineDictionary(
       count > 1 ? `${count} nouveaux articles` : '1 nouvel article',
     older: {
       loading: 'Chargement des articles plus anciens',
+      load: 'Voir les articles plus anciens',
       failed: 'Les articles plus anciens n’ont pas pu être chargés.',
       end: 'Il n’y a pas d’article plus ancien.',
     },
@@ -65,6 +66,7 @@ export const newsStrings = defineDictionary(
     incomingCount: (count) => `${count} new ${count > 1 ? 'articles' : 'article'}`,
     older: {
       loading: 'Loading older articles',
+      load: 'Show older articles',
       failed: 'Older articles could not be loaded.',
       end: 'There are no older articles.',
     },
