@@ -51,6 +51,7 @@ export function openOfficialSource(environment: Environment): FormSource {
     async readForm({ code, version }) {
       const url = `${baseUrl}/cerfa_${code}.do`;
       const response = await fetch(url, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) });
+      if (response.status === 404) return null;
       if (!response.ok) throw new Error(`${url} returned status ${response.status}`);
       const bytes = await readResponseBody(response, MAX_FORM_BYTE_COUNT);
       // The address always serves the latest version, which only the filename reveals.

@@ -1,27 +1,10 @@
 import express from 'express';
-import { createHash, randomBytes } from 'node:crypto';
-import { writeFileSync } from 'node:fs';
-import path from 'node:path';
-import { PDFDocument } from 'pdf-lib';
+import { createHash } from 'node:crypto';
+import { createPaddedPdf } from '../../../dev/stand-ins/mail/padded-pdf';
 import { LOOPBACK_HOST } from '../../../dev/ports';
 import { startHttpServer } from '../../../dev/stand-ins/stand-in';
+import { importFiles } from '../../support/forms-email';
 import { startServer } from '../../support/server';
-import { createTemporaryDirectory } from '../../support/temporary-directory';
-
-async function createPdf(paddingByteCount = 16) {
-  const document = await PDFDocument.create();
-  document.addPage();
-  await document.attach(randomBytes(paddingByteCount), 'padding.bin');
-  return Buffer.from(await document.save());
-}
-
-function importFiles(server, files) {
-  const directory = createTemporaryDirectory();
-  for (const [filename, bytes] of Object.entries(files)) {
-    writeFileSync(path.join(directory, filename), bytes);
-  }
-  return server.runOperator('forms', 'import', directory);
-}
 
 async function getFormBytes(server, code) {
   return (await server.http.get(`/forms/${code}`)).body;
@@ -29,19 +12,19 @@ async function getFormBytes(server, code) {
 
 describe('GET forms/:code', () => {
   it('serves the imported bytes', async () => {
-    const [server, pdf] = await Promise.all([startServer(), createPdf()]);
+    const [server, pdf] = await Promise.all([startServer(), createPaddedPdf()]);
     await importFiles(server, { 'cerfa-13750-07.pdf': pdf });
     expect(await getFormBytes(server, '13750')).toEqual(pdf);
   });
 
   it('serves a form that is larger than a Firestore document', async () => {
-    const [server, pdf] = await Promise.all([startServer(), createPdf(2_000_000)]);
+    const [server, pdf] = await Promise.all([startServer(), createPaddedPdf(2_000_000)]);
     await importFiles(server, { 'cerfa-13750-07.pdf': pdf });
     expect(pdf.equals(await getFormBytes(server, '13750'))).toBe(true);
   });
 
   it('exposes the version and SHA-256 in headers', async () => {
-    const [server, pdf] = await Promise.all([startServer(), createPdf()]);
+    const [server, pdf] = await Promise.all([startServer(), createPaddedPdf()]);
     await importFiles(server, { 'cerfa-13750-07.pdf': pdf });
     expect((await server.http.get('/forms/13750')).headers).toMatchObject({
       'content-type': 'application/pdf',
@@ -53,14 +36,14 @@ describe('GET forms/:code', () => {
 
   it('answers 304 to a matching ETag', async () => {
     const server = await startServer();
-    await importFiles(server, { 'cerfa-13750-07.pdf': await createPdf() });
+    await importFiles(server, { 'cerfa-13750-07.pdf': await createPaddedPdf() });
     const { headers } = await server.http.get('/forms/13750');
     await server.http.get('/forms/13750').set('If-None-Match', headers.etag).expect(304);
   });
 
   it('serves the new bytes right after a second import', async () => {
-    const [server, pdf] = await Promise.all([startServer(), createPdf()]);
-    await importFiles(server, { 'cerfa-13750-07.pdf': await createPdf(1_000_000) });
+    const [server, pdf] = await Promise.all([startServer(), createPaddedPdf()]);
+    await importFiles(server, { 'cerfa-13750-07.pdf': await createPaddedPdf(1_000_000) });
     await getFormBytes(server, '13750');
     await importFiles(server, { 'cerfa-13750-07.pdf': pdf });
     expect(await getFormBytes(server, '13750')).toEqual(pdf);
@@ -79,17 +62,17 @@ describe('GET forms/:code', () => {
 
 describe('forms import DIRECTORY', () => {
   it('takes the version that the procedures name', async () => {
-    const [server, pdf] = await Promise.all([startServer(), createPdf()]);
+    const [server, pdf] = await Promise.all([startServer(), createPaddedPdf()]);
     await importFiles(server, {
-      'cerfa-15776-01.pdf': await createPdf(),
+      'cerfa-15776-01.pdf': await createPaddedPdf(),
       'cerfa-15776-02.pdf': pdf,
-      'cerfa-15776-03.pdf': await createPdf(),
+      'cerfa-15776-03.pdf': await createPaddedPdf(),
     });
     expect(await getFormBytes(server, '15776')).toEqual(pdf);
   });
 
   it('lists the files that it skips', async () => {
-    const pdf = await createPdf();
+    const pdf = await createPaddedPdf();
     const files = { 'cerfa-15776-01.pdf': pdf, 'cerfa-15776-02.pdf': pdf, 'index.json': '{}' };
     const output = await importFiles(await startServer(), files);
     expect(output.match(/^Skipped [^:]+/gm)).toEqual([
@@ -99,7 +82,7 @@ describe('forms import DIRECTORY', () => {
   });
 
   it('lists the forms that the directory lacks', async () => {
-    const files = { 'cerfa-15776-02.pdf': await createPdf() };
+    const files = { 'cerfa-15776-02.pdf': await createPaddedPdf() };
     expect(await importFiles(await startServer(), files)).toContain('Missing 13750*07');
   });
 
@@ -109,7 +92,7 @@ describe('forms import DIRECTORY', () => {
 
   it.each([
     ['a web page', async () => '<html>Maintenance</html>'],
-    ['a truncated PDF', async () => (await createPdf(5000)).subarray(0, 3000)],
+    ['a truncated PDF', async () => (await createPaddedPdf(5000)).subarray(0, 3000)],
     ['a PDF header and trailer only', async () => '%PDF-1.7\n%%EOF'],
   ])('refuses %s', async (_name, createContent) => {
     const files = { 'cerfa-13750-07.pdf': await createContent() };
@@ -119,14 +102,14 @@ describe('forms import DIRECTORY', () => {
   });
 
   it('keeps the stored PDF when its replacement is refused', async () => {
-    const [server, pdf] = await Promise.all([startServer(), createPdf()]);
+    const [server, pdf] = await Promise.all([startServer(), createPaddedPdf()]);
     await importFiles(server, { 'cerfa-13750-07.pdf': pdf });
     await importFiles(server, { 'cerfa-13750-07.pdf': 'corrupt' }).catch(() => undefined);
     expect(await getFormBytes(server, '13750')).toEqual(pdf);
   });
 
   it('imports the other forms when one is refused', async () => {
-    const [server, pdf] = await Promise.all([startServer(), createPdf()]);
+    const [server, pdf] = await Promise.all([startServer(), createPaddedPdf()]);
     const files = { 'cerfa-13750-07.pdf': 'corrupt', 'cerfa-15776-02.pdf': pdf };
     await importFiles(server, files).catch(() => undefined);
     expect(await getFormBytes(server, '15776')).toEqual(pdf);
@@ -144,7 +127,7 @@ describe('forms import from FORM_SOURCE_URL', () => {
   }
 
   it('downloads each form from cerfa_CODE.do', async () => {
-    const [pdf, otherPdf] = await Promise.all([createPdf(), createPdf()]);
+    const [pdf, otherPdf] = await Promise.all([createPaddedPdf(), createPaddedPdf()]);
     const server = await startServerWithSource(({ params }, response) =>
       response.send(params.filename === 'cerfa_13750.do' ? pdf : otherPdf),
     );
@@ -153,7 +136,7 @@ describe('forms import from FORM_SOURCE_URL', () => {
   });
 
   it('refuses a download whose filename has another version', async () => {
-    const pdf = await createPdf();
+    const pdf = await createPaddedPdf();
     const server = await startServerWithSource((_request, response) =>
       response.attachment('cerfa_13750-08.pdf').send(pdf),
     );
@@ -165,6 +148,11 @@ describe('forms import from FORM_SOURCE_URL', () => {
   it('reports the status of a failed download', async () => {
     const server = await startServerWithSource((_request, response) => response.sendStatus(502));
     await expect(server.runOperator('forms', 'import')).rejects.toThrow('returned status 502');
+  });
+
+  it('lists a form that the source does not have', async () => {
+    const server = await startServerWithSource((_request, response) => response.sendStatus(404));
+    expect(await server.runOperator('forms', 'import')).toContain('Missing 13750*07');
   });
 
   it('names the setting when it is missing', async () => {

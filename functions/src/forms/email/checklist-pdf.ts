@@ -103,6 +103,8 @@ function createSectionBlocks({ title, marker, items }: ContentSection, styles: S
     ...items.map<Block>((item, index) => ({
       lines: listItemLines(item, styles),
       indent: ITEM_INDENT,
+      // The documents start on the first page, however many there are.
+      keepsWithNext: marker !== 'checkbox' && index < items.length - 1,
       spaceAfter: index === items.length - 1 ? SECTION_GAP : ITEM_GAP,
       decorate: (page, top) => drawMarker(page, top, { marker, index }, styles),
     })),

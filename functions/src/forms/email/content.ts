@@ -92,6 +92,9 @@ function listSections(
 ): ContentSection[] {
   const strings = EMAIL_STRINGS[language];
   const officialLink = { label: strings.officialPage, url: procedure.source.url };
+  const attachedFormUrls = resolved.forms
+    .filter(({ code }) => attachedFormCodes.includes(code))
+    .map(({ url }) => url);
   const sections: ContentSection[] = [
     {
       title: strings.documents(resolved.requiredDocs.length),
@@ -99,7 +102,8 @@ function listSections(
       items: resolved.requiredDocs.map(({ label, detail, url }) => ({
         title: label,
         detail,
-        link: url ? { label: strings.getDocument, url } : undefined,
+        link:
+          url && !attachedFormUrls.includes(url) ? { label: strings.getDocument, url } : undefined,
       })),
     },
     {

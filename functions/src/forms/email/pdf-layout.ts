@@ -10,10 +10,11 @@ import {
   type PDFPage,
 } from 'pdf-lib';
 
-export const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
+export const [PAGE_WIDTH] = PageSizes.A4;
 export const PAGE_MARGIN = 46;
 export const CONTENT_WIDTH = PAGE_WIDTH - 2 * PAGE_MARGIN;
 
+const CONTENT_TOP = PageSizes.A4[1] - PAGE_MARGIN;
 const CONTENT_BOTTOM = 58;
 const LINE_HEIGHT_RATIO = 1.4;
 
@@ -41,7 +42,7 @@ export interface Block {
   lines: Line[];
   indent?: number;
   spaceAfter: number;
-  /** A heading: it moves to the next page with the block after it. */
+  /** Moves to the next page with the block after it, if they fit on one page together. */
   keepsWithNext?: boolean;
   decorate?(page: PDFPage, top: number, height: number): void;
 }
@@ -82,8 +83,15 @@ function getLineHeight({ style }: Line): number {
   return style.size * LINE_HEIGHT_RATIO;
 }
 
-function getBlockHeight(block: Block | undefined): number {
-  return block?.lines.reduce((height, line) => height + getLineHeight(line), 0) ?? 0;
+function getBlockHeight({ lines }: Block): number {
+  return lines.reduce((height, line) => height + getLineHeight(line), 0);
+}
+
+/** The height of the first block and of those that it keeps with. */
+function getGroupHeight([block, ...nextBlocks]: Block[]): number {
+  if (!block) return 0;
+  const nextHeight = block.keepsWithNext ? block.spaceAfter + getGroupHeight(nextBlocks) : 0;
+  return getBlockHeight(block) + nextHeight;
 }
 
 function drawLine(page: PDFPage, line: Line, x: number, top: number): void {
@@ -104,15 +112,14 @@ function drawLine(page: PDFPage, line: Line, x: number, top: number): void {
 /** Draws `blocks` from top to bottom, adding A4 pages as needed. */
 export function drawBlocks(document: PDFDocument, blocks: Block[]): void {
   let page = document.addPage(PageSizes.A4);
-  let top = PAGE_HEIGHT - PAGE_MARGIN;
+  let top = CONTENT_TOP;
   blocks.forEach((block, index) => {
     const height = getBlockHeight(block);
-    const nextHeight = block.keepsWithNext
-      ? block.spaceAfter + getBlockHeight(blocks[index + 1])
-      : 0;
-    if (top - height - nextHeight < CONTENT_BOTTOM) {
+    const groupHeight = getGroupHeight(blocks.slice(index));
+    const requiredHeight = groupHeight <= CONTENT_TOP - CONTENT_BOTTOM ? groupHeight : height;
+    if (top - requiredHeight < CONTENT_BOTTOM) {
       page = document.addPage(PageSizes.A4);
-      top = PAGE_HEIGHT - PAGE_MARGIN;
+      top = CONTENT_TOP;
     }
     block.decorate?.(page, top, height);
     for (const line of block.lines) {
