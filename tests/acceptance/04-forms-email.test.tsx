@@ -64,7 +64,7 @@ async function createProxiedPhone(onFirstResponse) {
 
 it('refuses an invalid address inline, then sends the passport list to a valid one', async () => {
   await openSheet(await createEmulatorPhone());
-  await sendAndWaitFor('jean@example', /^Enter one valid address/);
+  await sendAndWaitFor('jean@example', /^Enter a valid address/);
   await sendAndWaitFor(email, `Sent to ${email}`);
 
   expect(await listReceivedMail()).toMatchObject([

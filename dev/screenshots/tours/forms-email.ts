@@ -45,6 +45,8 @@ export const tour: Tour = async (app, capture) => {
 
   await app.open('procedures/vehicle-registration-used');
   await app.tap(sendByEmail);
+  await app.waitForText(strings.checklist);
+  await capture('forms');
   await app.fill(strings.emailLabel, 'camille@gmial.com');
   await capture('suggestion');
   await app.tap('camille@gmail.com');

@@ -14,7 +14,7 @@ export const formsEmailStrings = defineDictionary(
     emailPlaceholder: 'nom@exemple.fr',
     emailErrors: {
       empty: 'Saisissez votre adresse e-mail.',
-      invalid: 'Saisissez une seule adresse, comme nom@exemple.fr.',
+      invalid: 'Saisissez une adresse valide, comme nom@exemple.fr.',
       refused: 'Cette adresse a été refusée. Vérifiez-la ou essayez-en une autre.',
     },
     suggestion: { prefix: 'Vouliez-vous dire ', suffix: ' ?' },
@@ -51,7 +51,7 @@ export const formsEmailStrings = defineDictionary(
     emailPlaceholder: 'name@example.com',
     emailErrors: {
       empty: 'Enter your e-mail address.',
-      invalid: 'Enter one valid address, like name@example.com.',
+      invalid: 'Enter a valid address, like name@example.com.',
       refused: 'This address was refused. Check it or try another.',
     },
     suggestion: { prefix: 'Did you mean ', suffix: '?' },

@@ -1,4 +1,5 @@
 import { SEND_FORMS_TIMEOUT_MS } from '@parvis/contract/forms/send-forms';
+import * as logger from 'firebase-functions/logger';
 import { once, EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { inspect } from 'node:util';
@@ -12,13 +13,11 @@ import { createInstallationToken } from '../../support/server';
 const KEY = { 'Idempotency-Key': 'b6f1c2de-7c55-4a0e-9f43-0d6f6f1f3a10' };
 const REFUSED = { email: `nobody@${REFUSED_DOMAIN}` };
 
-let logError;
+jest.mock('firebase-functions/logger');
 
-beforeEach(() => {
-  logError = jest.spyOn(require('firebase-functions/logger'), 'error').mockImplementation();
-});
+const logError = jest.mocked(logger.error);
 
-afterEach(() => jest.restoreAllMocks());
+beforeEach(() => logError.mockClear());
 
 /** Makes the SMTP server hold its acknowledgement. `received` resolves when it has a message. */
 function holdAcknowledgement({ smtp }) {

@@ -23,7 +23,7 @@ export function renderText(content: EmailContent): string {
     joinLines([title.toUpperCase(), summary]),
     introduction,
     ...facts.map(({ label, value, detail }) => joinLines([label.toUpperCase(), value, detail])),
-    joinLines([warning?.title.toUpperCase(), warning?.text]),
+    joinLines([warning?.title, warning?.text]),
     ...sections.map(renderSection),
     joinLines([source.text, source.url]),
     EMAIL_STRINGS[language].footer,

@@ -6,10 +6,10 @@ import {
 } from '@parvis/contract/forms/send-forms';
 import type { CaseAnswers } from '@parvis/contract/procedures/schema';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { formsEmailStrings } from '../../../constants/i18n/forms-email';
 import { isTransientError } from '../../../services/api/api-error';
-import { showToast } from '../../../stores/toast-store';
+import { hideToast, showToast } from '../../../stores/toast-store';
 import { useSession } from '../../use-session';
 import { useLanguage, useStrings } from '../../use-strings';
 import { getSendFailure, type SendFailure } from './send-failure';
@@ -41,7 +41,15 @@ export function useSendForms(
   // The server scopes the key to the request, so another address is another delivery.
   const [idempotencyKey, setIdempotencyKey] = useState(() => services.crypto.createUuid());
   const [failure, setFailure] = useState<SendFailure | null>(null);
+  const isMounted = useRef(false);
   const mutationKey = ['sendForms', procedureId];
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   const { mutate } = useMutation({
     mutationKey,
@@ -67,8 +75,9 @@ export function useSendForms(
       if (signal.aborted) return;
       const newFailure = getSendFailure(error, new Date());
       setFailure(newFailure);
-      showToast(strings.failureToasts[newFailure.kind], 'error');
-      if (newFailure.kind === 'refused') onRefused();
+      // A toast would cover the error beside the field.
+      if (newFailure.kind === 'refused' && isMounted.current) onRefused();
+      else showToast(strings.failureToasts[newFailure.kind], 'error');
       if (newFailure.kind === 'outdated') {
         void queryClient.invalidateQueries({ queryKey: ['procedures'] });
       }
@@ -85,6 +94,7 @@ export function useSendForms(
     sendForms(email) {
       // A second tap can arrive before the render that disables the button.
       if (queryClient.isMutating({ mutationKey }) > 0) return;
+      hideToast();
       setFailure(null);
       mutate(email);
     },
