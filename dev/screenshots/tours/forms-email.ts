@@ -53,11 +53,11 @@ export const tour: Tour = async (app, capture) => {
   await app.tap(strings.remember, 'checkbox');
 
   await refuseRequests(app, 503, { code: 'mail_unavailable' });
-  await captureSend(strings.failureToasts.failed, 'failed');
+  await captureSend(strings.failureTitles.failed, 'failed');
   await refuseRequests(app, 503, { code: DELIVERY_UNCONFIRMED_CODE });
-  await captureSend(strings.failureToasts.unconfirmed, 'unconfirmed');
+  await captureSend(strings.failureTitles.unconfirmed, 'unconfirmed');
   await refuseRequests(app, 429, { code: 'rate_limited' });
-  await captureSend(strings.failureToasts.rateLimited, 'rate-limited');
+  await captureSend(strings.failureTitles.rateLimited, 'rate-limited');
   await refuseRequests(app, 400, { code: 'recipient_refused', field: 'email' });
   await captureSend(strings.emailErrors.refused, 'refused');
 

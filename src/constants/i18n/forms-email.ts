@@ -23,7 +23,7 @@ export const formsEmailStrings = defineDictionary(
     sending: 'Envoi en cours…',
     sent: (email: string) => `Dossier envoyé à ${email}`,
     offline: 'Vous êtes hors ligne. Retrouvez du réseau pour envoyer le dossier.',
-    failureToasts: {
+    failureTitles: {
       failed: 'Envoi impossible, réessayez plus tard',
       unconfirmed: 'Envoi impossible à confirmer',
       rateLimited: 'Trop d’envois pour le moment',
@@ -60,7 +60,7 @@ export const formsEmailStrings = defineDictionary(
     sending: 'Sending…',
     sent: (email) => `Sent to ${email}`,
     offline: 'You are offline. Reconnect to send the file.',
-    failureToasts: {
+    failureTitles: {
       failed: 'Could not send, try later',
       unconfirmed: 'Could not confirm the sending',
       rateLimited: 'Too many e-mails for now',

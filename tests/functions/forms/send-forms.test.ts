@@ -9,7 +9,7 @@ import {
   THREE_FORM_CASE,
 } from '../../support/forms-email';
 
-const SALE_FORM_URL = 'https://www.formulaires.service-public.gouv.fr/gf/cerfa_15776.do';
+const SALE_FORM_URL = PROCEDURES.find(({ id }) => id === 'vehicle-sale').forms[0].url;
 
 jest.mock('firebase-functions/logger');
 

@@ -15,7 +15,7 @@ const ROUTE = 'POST /sendForms';
 const EMAIL = 'camille@example.org';
 const LABEL = 'E-mail address';
 const SUCCESS_TOAST = `Sent to ${EMAIL}`;
-const FAILURE_TOAST = 'Could not send, try later';
+const FAILURE_MESSAGE = 'Could not send, try later';
 
 const acceptRequest = (_request, response) => response.json({ status: 'sent' });
 const dropConnection = (request) => request.socket.destroy();
@@ -227,15 +227,22 @@ describe('sending', () => {
   it('gives up after two attempts, with the address still in the field', async () => {
     const phone = await openSheet({ handlers: [refuseWith(503)] });
     await submitEmail();
-    await screen.findByText(FAILURE_TOAST);
+    await screen.findByText(FAILURE_MESSAGE);
     expect(phone.api.listRequests(ROUTE)).toHaveLength(2);
     expect(screen.getByLabelText(LABEL)).toHaveDisplayValue(EMAIL);
+  });
+
+  it('shows a failure as a toast too', async () => {
+    await openSheet({ handlers: [refuseWith(503)] });
+    await submitEmail();
+    const toast = await screen.findByRole('alert', { includeHiddenElements: true });
+    expect(toast).toHaveTextContent(FAILURE_MESSAGE);
   });
 
   it('keeps the key when the resident sends again after a failure', async () => {
     const phone = await openSheet({ handlers: [dropConnection, dropConnection, acceptRequest] });
     await submitEmail();
-    await screen.findByText(FAILURE_TOAST);
+    await screen.findByText(FAILURE_MESSAGE);
     await press('Send');
     await screen.findByText(SUCCESS_TOAST);
     expect(new Set(listKeys(phone)).size).toBe(1);
@@ -261,7 +268,7 @@ describe('sending', () => {
   it('does not take a captive portal page for a success', async () => {
     await openSheet({ handlers: [(_request, response) => response.send('<html>Wi-Fi</html>')] });
     await submitEmail();
-    expect(await screen.findByText(FAILURE_TOAST)).toBeOnTheScreen();
+    expect(await screen.findByText(FAILURE_MESSAGE)).toBeOnTheScreen();
   });
 
   it('says when a rate limit ends', async () => {

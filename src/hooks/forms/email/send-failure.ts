@@ -5,7 +5,8 @@ const MINUTE_MS = 60_000;
 const DEFAULT_RETRY_AFTER_SECONDS = 600;
 
 export type SendFailure =
-  | { kind: 'failed' | 'unconfirmed' | 'outdated' | 'refused' }
+  | { kind: 'failed' | 'unconfirmed' | 'outdated' }
+  | { kind: 'refused' }
   | { kind: 'rateLimited'; retryAt: Date };
 
 export function getSendFailure(error: unknown, now: Date): SendFailure {

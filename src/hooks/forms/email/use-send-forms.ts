@@ -29,7 +29,7 @@ interface SendFormsState {
   sendForms(email: string): void;
 }
 
-/** Sends with one retry, and shows the result as a toast, even after the caller unmounts. */
+/** Sends with one retry, and reports the result even after the caller unmounts. */
 export function useSendForms(
   { procedureId, caseAnswers, onSent }: SendFormsOptions,
   onRefused: () => void,
@@ -75,9 +75,11 @@ export function useSendForms(
       if (signal.aborted) return;
       const newFailure = getSendFailure(error, new Date());
       setFailure(newFailure);
-      // A toast would cover the error beside the field.
-      if (newFailure.kind === 'refused' && isMounted.current) onRefused();
-      else showToast(strings.failureToasts[newFailure.kind], 'error');
+      // An open sheet explains the other failures, and a toast would cover a part of it.
+      if (newFailure.kind === 'failed' || !isMounted.current) {
+        showToast(strings.failureTitles[newFailure.kind], 'error');
+      }
+      if (newFailure.kind === 'refused') onRefused();
       if (newFailure.kind === 'outdated') {
         void queryClient.invalidateQueries({ queryKey: ['procedures'] });
       }
