@@ -58,6 +58,8 @@ export const tour: Tour = async (app, capture) => {
   await capture('empty');
 
   await visitEditor(app, capture);
+  await app.open('vault');
+  await app.waitForText(strings.remindersOff.title);
   await capture('list-permit');
   await app.tap(vaultRenewalStrings[app.language].prepare);
   await capture('renewal-permit');

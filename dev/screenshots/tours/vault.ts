@@ -54,7 +54,7 @@ export const tour: Tour = async (app, capture) => {
   await app.tap(common.share);
   await app.fill(vaultShareStrings[app.language].recipient, 'Agence des Alpes');
   await capture('share');
-  await app.tap(common.close);
+  await app.tap(common.back);
   await app.page.getByRole('button', { name: strings.deletion.action }).scrollIntoViewIfNeeded();
   await capture('document-facts');
   await app.tap(strings.deletion.action);

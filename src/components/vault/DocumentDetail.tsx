@@ -23,12 +23,7 @@ import { RenewalCard } from './RenewalCard';
 import { StatusChips } from './StatusChips';
 import { VaultDisclaimer } from './VaultDisclaimer';
 
-interface DocumentDetailProps {
-  document: VaultDocument;
-  onShare: () => void;
-}
-
-export function DocumentDetail({ document, onShare }: DocumentDetailProps): ReactElement {
+export function DocumentDetail({ document }: { document: VaultDocument }): ReactElement {
   const navigation = useNavigation();
   const { title, types } = useStrings(vaultStrings);
   const { filingWindow } = useStrings(vaultRenewalStrings);
@@ -39,12 +34,13 @@ export function DocumentDetail({ document, onShare }: DocumentDetailProps): Reac
   const hasKey = problem !== 'key_lost';
   const isDue = isRenewalDue(document, now);
   const openEditor = (): void => navigation.navigate('VaultEditor', { documentId });
+  const openShareForm = (): void => navigation.navigate('VaultShare', { documentId });
 
   return (
     <Screen
       title={title}
       headerAction={<IconButton icon="edit" label={edit} onPress={openEditor} />}
-      footer={hasKey && <Button icon="ios-share" label={share} onPress={onShare} />}
+      footer={hasKey && <Button icon="ios-share" label={share} onPress={openShareForm} />}
     >
       <AppText variant="title" role="heading">
         {document.label || types[document.type]}

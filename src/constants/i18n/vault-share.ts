@@ -3,13 +3,16 @@ import { defineDictionary } from './dictionary';
 export const vaultShareStrings = defineDictionary(
   {
     title: 'Partager le document',
-    subtitle: 'Par e-mail, SMS ou une autre application',
     recipient: 'Destinataire du filigrane (facultatif)',
     recipientPlaceholder: 'Agence, employeur, banque…',
     recipientHint: 'Son nom et la date barrent le PDF, pour décourager toute réutilisation.',
-    sharePdf: 'Partager en PDF',
-    shareImage: { front: 'Recto en image', back: 'Verso en image' },
-    imageCaption: 'Ou une seule face, sans filigrane',
+    contents: {
+      pdf: { title: 'Tout le document', subtitle: 'PDF d’une page, filigrane possible' },
+      front: { title: 'Le recto', subtitle: 'Image, sans filigrane' },
+      back: { title: 'Le verso', subtitle: 'Image, sans filigrane' },
+    },
+    preview: 'Aperçu du fichier partagé',
+    send: 'Envoyer par e-mail ou SMS',
     failed: 'Le fichier n’a pas pu être partagé. Vérifiez l’espace libre, puis réessayez.',
     watermark: (recipient: string, date: string) => `Copie destinée à ${recipient}, le ${date}`,
     fileNames: {
@@ -25,13 +28,16 @@ export const vaultShareStrings = defineDictionary(
   },
   {
     title: 'Share the document',
-    subtitle: 'By e-mail, SMS or another app',
     recipient: 'Watermark recipient (optional)',
     recipientPlaceholder: 'Agency, employer, bank…',
     recipientHint: 'Their name and the date run across the PDF, to discourage reuse.',
-    sharePdf: 'Share as a PDF',
-    shareImage: { front: 'Front as an image', back: 'Back as an image' },
-    imageCaption: 'Or one side, without a watermark',
+    contents: {
+      pdf: { title: 'The whole document', subtitle: 'One-page PDF, optional watermark' },
+      front: { title: 'The front', subtitle: 'Image, no watermark' },
+      back: { title: 'The back', subtitle: 'Image, no watermark' },
+    },
+    preview: 'Preview of the shared file',
+    send: 'Send by e-mail or SMS',
     failed: 'The file could not be shared. Check your free space, then try again.',
     watermark: (recipient, date) => `Copy for ${recipient}, ${date}`,
     fileNames: {

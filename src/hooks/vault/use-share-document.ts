@@ -1,22 +1,28 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { vaultStrings } from '../../constants/i18n/vault';
+import { vaultShareStrings } from '../../constants/i18n/vault-share';
 import type { VaultRecord } from '../../domain/vault/document';
+import { UnreadableImageError } from '../../services/vault/read-documents';
 import { writeSharedFile, type ShareRequest } from '../../services/vault/shared-files';
-import { useLanguage } from '../use-strings';
-import { useLockStore } from './use-lock-store';
+import { showToast } from '../../stores/toast-store';
+import { useLanguage, useStrings } from '../use-strings';
 import { useVault } from './use-vault';
 
 export function useShareDocument(
   record: VaultRecord,
-  onShared: () => void,
 ): UseMutationResult<void, Error, ShareRequest> {
   const vault = useVault();
-  const lockStore = useLockStore();
   const language = useLanguage();
+  const { problems } = useStrings(vaultStrings);
+  const { failed } = useStrings(vaultShareStrings);
   return useMutation({
     async mutationFn(request) {
       const { uri, mimeType } = await writeSharedFile(vault, record, request, language);
-      await lockStore.getState().runSystemUi(() => vault.services.sharing.shareFile(uri, mimeType));
+      await vault.services.sharing.shareFile(uri, mimeType);
     },
-    onSuccess: onShared,
+    onError(error) {
+      const isUnreadable = error instanceof UnreadableImageError;
+      showToast(isUnreadable ? problems[error.problem].text : failed, 'error');
+    },
   });
 }

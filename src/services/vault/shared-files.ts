@@ -9,14 +9,23 @@ import type { Vault } from './vault';
 
 const SHARED_DIRECTORY = 'shared';
 
-/** A blank `recipient` means no watermark. */
-export type ShareRequest =
-  { format: 'image'; side: DocumentSide } | { format: 'pdf'; recipient: string };
+export interface ShareRequest {
+  /** One side as a JPEG, or every side in one PDF. */
+  content: DocumentSide | 'pdf';
+  /** Named in the PDF's watermark. If blank, there is none. */
+  recipient: string;
+}
 
 interface FileContent {
   name: string;
   mimeType: SharedMimeType;
   bytes: Uint8Array;
+}
+
+export function getWatermarkText(request: ShareRequest, language: Language): string | null {
+  const recipient = request.recipient.trim();
+  if (request.content !== 'pdf' || recipient === '') return null;
+  return vaultShareStrings[language].watermark(recipient, formatNumericDate(new Date()));
 }
 
 async function createContent(
@@ -27,18 +36,17 @@ async function createContent(
 ): Promise<FileContent> {
   const strings = vaultShareStrings[language];
   const baseName = strings.fileNames[record.type];
-  if (request.format === 'image') {
-    const image = record[request.side];
-    if (!image) throw new Error(`The document has no ${request.side} image`);
-    const name = `${baseName}-${strings.fileNames[request.side]}.jpg`;
+  if (request.content !== 'pdf') {
+    const image = record[request.content];
+    if (!image) throw new Error(`The document has no ${request.content} image`);
+    const name = `${baseName}-${strings.fileNames[request.content]}.jpg`;
     return { name, mimeType: 'image/jpeg', bytes: await readImage(vault, record.keyId, image) };
   }
 
   const images = record.back ? [record.front, record.back] : [record.front];
   const jpegImages = await Promise.all(images.map((item) => readImage(vault, record.keyId, item)));
-  const recipient = request.recipient.trim();
-  const text = strings.watermark(recipient, formatNumericDate(new Date()));
-  const watermark = recipient ? { text, fontBytes: await vault.services.loadPdfFont() } : null;
+  const text = getWatermarkText(request, language);
+  const watermark = text ? { text, fontBytes: await vault.services.loadPdfFont() } : null;
   const bytes = await createDocumentPdf(jpegImages, watermark);
   return { name: `${baseName}.pdf`, mimeType: 'application/pdf', bytes };
 }

@@ -1,4 +1,4 @@
-import type { AppStateStatus } from 'react-native';
+import type { AppStateStatus, PlatformOSType } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import type {
   AuthenticationPrompt,
@@ -25,7 +25,8 @@ interface LockState {
 
 export type LockStore = StoreApi<LockState>;
 
-export function createLockStore(biometrics: BiometricService): LockStore {
+/** On iOS, pickers and prompts leave the app in the foreground, so no background is exempt. */
+export function createLockStore(biometrics: BiometricService, platform: PlatformOSType): LockStore {
   let systemUiCount = 0;
   let background: { startTime: number; isExempt: boolean } | null = null;
   let pendingAuthentication: Promise<AuthenticationResult> | null = null;
@@ -57,8 +58,9 @@ export function createLockStore(biometrics: BiometricService): LockStore {
     }
 
     function handleBackground(): void {
-      background = { startTime: Date.now(), isExempt: systemUiCount > 0 };
-      if (!background.isExempt) setState({ isUnlocked: false });
+      const isExempt = platform === 'android' && systemUiCount > 0;
+      background = { startTime: Date.now(), isExempt };
+      if (!isExempt) setState({ isUnlocked: false });
     }
 
     function handleForeground(): void {

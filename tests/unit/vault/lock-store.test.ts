@@ -2,8 +2,8 @@ import { createLockStore, SYSTEM_UI_TIMEOUT_MS } from '../../../src/stores/vault
 
 const PROMPT = { promptMessage: 'Unlock', cancelLabel: 'Cancel' };
 
-async function createUnlockedStore() {
-  const store = createLockStore({ authenticate: async () => 'succeeded' });
+async function createUnlockedStore(platform = 'android') {
+  const store = createLockStore({ authenticate: async () => 'succeeded' }, platform);
   await store.getState().authenticate(PROMPT);
   return store;
 }
@@ -43,6 +43,14 @@ it('stays unlocked behind its own system UI', async () => {
   expect(store.getState().isUnlocked).toBe(true);
 });
 
+it('locks on iOS if the resident leaves while its own system UI is open', async () => {
+  const store = await createUnlockedStore('ios');
+
+  await store.getState().runSystemUi(async () => leaveAndReturn(store));
+
+  expect(store.getState().isUnlocked).toBe(false);
+});
+
 it('locks if its own system UI exceeds the timeout', async () => {
   const store = await createUnlockedStore();
 
@@ -53,7 +61,9 @@ it('locks if its own system UI exceeds the timeout', async () => {
 
 it('ends the exemption when its system UI fails', async () => {
   const store = await createUnlockedStore();
-  await expect(store.getState().runSystemUi(() => Promise.reject(new Error('Failed')))).rejects.toThrow();
+  await expect(
+    store.getState().runSystemUi(() => Promise.reject(new Error('Failed'))),
+  ).rejects.toThrow();
 
   leaveAndReturn(store);
 
@@ -61,12 +71,15 @@ it('ends the exemption when its system UI fails', async () => {
 });
 
 it('does not count the return from a cancelled passcode prompt as a resume', async () => {
-  const store = createLockStore({
-    async authenticate() {
-      leaveAndReturn(store);
-      return 'cancelled';
+  const store = createLockStore(
+    {
+      async authenticate() {
+        leaveAndReturn(store);
+        return 'cancelled';
+      },
     },
-  });
+    'android',
+  );
 
   await store.getState().authenticate(PROMPT);
 
@@ -75,7 +88,7 @@ it('does not count the return from a cancelled passcode prompt as a resume', asy
 
 it('shows one prompt for concurrent requests', async () => {
   const authenticate = jest.fn().mockResolvedValue('succeeded');
-  const store = createLockStore({ authenticate });
+  const store = createLockStore({ authenticate }, 'android');
 
   await Promise.all([store.getState().authenticate(PROMPT), store.getState().authenticate(PROMPT)]);
 
