@@ -21,7 +21,7 @@ export const licenceStatusSchema = z.object({
 export const signInRequestSchema = z.object({
   /** The SHA-256 of the verifier. */
   challenge: hex256Schema,
-  returnUrl: z.url(),
+  returnUrl: z.url({ normalize: true }),
 });
 
 export const signInResponseSchema = z.object({ authorizationUrl: webUrlSchema });

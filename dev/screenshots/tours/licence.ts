@@ -1,11 +1,10 @@
-import type { Page } from 'playwright-core';
 import { licenceStrings } from '../../../src/constants/i18n/licence';
 import type { AppDriver } from '../../browser/app-driver';
 import type { Tour } from '../tour';
 
 /** Taps `buttonName`, then `choice` on the identity provider's page. */
 async function signIn(app: AppDriver, buttonName: string, choice: string): Promise<void> {
-  const pendingPopup: Promise<Page> = app.page.waitForEvent('popup');
+  const pendingPopup = app.page.waitForEvent('popup');
   await app.tap(buttonName);
   await (await pendingPopup).getByRole('button', { name: choice }).click();
 }
@@ -35,10 +34,13 @@ export const tour: Tour = async (app, capture) => {
   await signIn(app, points.refresh, 'Louis');
   await captureText('points-0', points.levels.zero.title);
   await app.tap(points.erase);
+  await captureText('erased', points.erased);
+  await app.open('licence');
   await app.failApi('licence/signIn');
   await app.tap(points.signIn);
   await captureText('sign-in-failed', points.problems.failed.title);
 
+  await app.open('licence');
   await submitNeph('2601 3820');
   await captureText('neph-invalid', lookup.errors.length(8));
   await submitNeph('2601 3820 0000');

@@ -30,8 +30,9 @@ export function PointsSection({ balance }: { balance: PointsBalance | null }): R
               style={styles.action}
             />
             <Button
-              variant="tinted"
+              variant="text"
               tone="grey"
+              icon="delete-outline"
               label={strings.erase}
               isDisabled={isPending}
               onPress={eraseBalance}

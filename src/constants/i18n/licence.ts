@@ -31,7 +31,7 @@ export const licenceStrings = defineDictionary(
         },
         zero: {
           title: 'Vous n’avez plus de points',
-          text: 'Un solde nul invalide le permis. Dès la présentation de la lettre recommandée 48 SI, vous ne pouvez plus conduire et avez 10 jours pour le rendre à la préfecture.',
+          text: 'Un solde nul invalide le permis. Dès la présentation de la lettre recommandée 48 SI, vous ne pouvez plus conduire et avez 10 jours pour rendre votre permis à la préfecture.',
         },
       },
       problems: {
@@ -152,7 +152,7 @@ export const licenceStrings = defineDictionary(
         },
         zero: {
           title: 'You have no points left',
-          text: 'A balance of zero invalidates the licence. Once registered letter 48 SI is presented, you may no longer drive, and have 10 days to return it to the prefecture.',
+          text: 'A balance of zero invalidates the licence. Once registered letter 48 SI is presented, you may no longer drive, and have 10 days to return your licence to the prefecture.',
         },
       },
       problems: {
