@@ -1,7 +1,9 @@
-import { MAX_PHOTO_SIDE_PX, type PhotoService } from '../../../src/services/device/photos';
+import {
+  MAX_PHOTO_SIDE_PX,
+  THUMBNAIL_SIDE_PX,
+  type PhotoService,
+} from '../../../src/services/device/photos';
 import { createPermissionStandIn } from '../device/permission';
-
-const THUMBNAIL_SIDE_PX = 320;
 
 function chooseFile(): Promise<File | undefined> {
   const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*' });

@@ -6,6 +6,7 @@ import {
 import { computeDeadline } from '@parvis/contract/reports/rules';
 import type { ReportReceipt, ReportSubmission } from '@parvis/contract/reports/schema';
 import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
 import type { ServerContext } from '../context';
 import { getActiveDepartment } from '../departments/repository';
 import { HttpError } from '../http/errors';
@@ -59,7 +60,7 @@ function replayAcceptance(snapshot: DocumentSnapshot, client: Client): Acceptanc
   return { receipt: { serverId, status: 'received', receivedAt }, isNew: false };
 }
 
-/** Creates the report and spends the quotas in one transaction. */
+/** Creates the report and spends the quotas in one transaction, which fails if the report exists. */
 function commitReport(
   context: ServerContext,
   client: Client,
@@ -68,9 +69,6 @@ function commitReport(
   const reference = getReportReference(context, fields.serverId);
   return context.firestore.runTransaction<Acceptance>(
     async (transaction) => {
-      const snapshot = await transaction.get(reference);
-      if (snapshot.exists) return replayAcceptance(snapshot, client);
-
       const now = await consumeRateLimits(context, transaction, listRateLimits(context, client));
       const receivedAt = new Date(now).toISOString();
       const report: ReportRecord = {
@@ -114,13 +112,15 @@ export async function acceptReport(
   const expiresAt = Timestamp.fromMillis(context.getNow().getTime() + RETENTION_MS);
   const photoParts = photo ? await stagePhoto(reference, photo, expiresAt.toDate()) : [];
   try {
-    const fields = { ...submission, serverId, photoParts, expiresAt };
-    const acceptance = await commitReport(context, client, fields);
-    if (!acceptance.isNew) await discardPhoto(reference, photoParts);
-    return acceptance;
+    return await commitReport(context, client, { ...submission, serverId, photoParts, expiresAt });
   } catch (error) {
-    // After any other error the commit may have succeeded, so the chunks are left to their TTL.
-    if (error instanceof HttpError) await discardPhoto(reference, photoParts);
+    // A concurrent copy of this request may have stored the report meanwhile.
+    const latestSnapshot = await reference.get();
+    // After a failure other than a refusal, the commit may still land: TTL removes unused chunks.
+    if (!latestSnapshot.exists && !(error instanceof HttpError)) throw error;
+    const isPhotoUsed = isDeepStrictEqual(latestSnapshot.get('photoParts'), photoParts);
+    if (!isPhotoUsed) await discardPhoto(reference, photoParts);
+    if (latestSnapshot.exists) return replayAcceptance(latestSnapshot, client);
     throw error;
   }
 }

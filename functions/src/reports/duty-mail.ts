@@ -1,7 +1,7 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { ServerContext } from '../context';
 import { getDepartment } from '../departments/repository';
-import { HttpError } from '../http/errors';
 import { sendMail } from '../shared/mailer';
 import { consumeRateLimits, HOUR_MS, refundRateLimits, type RateLimit } from '../shared/rate-limit';
 import { readSettings } from '../shared/settings';
@@ -19,46 +19,48 @@ import { reportSettingsSchema } from './settings';
 export const MAIL_LEASE_MS = 4 * 60_000;
 const MAX_MAIL_COUNT_PER_RUN = 100;
 
-interface MailClaim {
-  report: ReportRecord;
-  limit: RateLimit;
-  timestamp: number;
-}
-
 /** The first attempt is due at once, even if the API's clock is ahead of this instance's. */
 function isMailDue({ mailDueAt, receivedAt }: ReportRecord, now: number): boolean {
   return mailDueAt !== null && (mailDueAt === receivedAt || Date.parse(mailDueAt) <= now);
 }
 
-/** Null if the mail is not due, or is postponed because its department has reached the cap. */
-function claimMail(context: ServerContext, serverId: string): Promise<MailClaim | null> {
-  const reference = getReportReference(context, serverId);
-  const settings = readSettings(context.environment, reportSettingsSchema);
-
+/** Leases the mail to this caller. Null if it is not due, or another caller holds the lease. */
+function claimMail(
+  context: ServerContext,
+  reference: DocumentReference,
+): Promise<ReportRecord | null> {
   return context.firestore.runTransaction(async (transaction) => {
     const report = readReport(context, await transaction.get(reference));
     const now = context.getNow().getTime();
     if (!report || !isMailDue(report, now)) return null;
-
-    const postponeMail = (delayMs: number): void =>
-      void transaction.update(reference, { mailDueAt: new Date(now + delayMs).toISOString() });
-    const limit: RateLimit = {
-      name: 'report-mails',
-      subject: report.departmentCode,
-      maxCount: settings.REPORT_MAILS_PER_HOUR,
-      windowMs: HOUR_MS,
-    };
-    try {
-      const timestamp = await consumeRateLimits(context, transaction, [limit]);
-      postponeMail(MAIL_LEASE_MS);
-      return { report, limit, timestamp };
-    } catch (error) {
-      if (!(error instanceof HttpError && error.details.retryAfterSeconds)) throw error;
-      logger.warn('Report mail postponed by REPORT_MAILS_PER_HOUR', { serverId });
-      postponeMail(error.details.retryAfterSeconds * 1000);
-      return null;
-    }
+    transaction.update(reference, { mailDueAt: new Date(now + MAIL_LEASE_MS).toISOString() });
+    return report;
   });
+}
+
+/** Throws a 429 if the department has reached its cap. A failed mail does not count towards it. */
+async function sendWithinCap(context: ServerContext, report: ReportRecord): Promise<void> {
+  const { firestore, environment } = context;
+  const department = await getDepartment(context, report.departmentCode);
+  if (!department.dutyEmail) throw new Error(`Department ${department.code} has no dutyEmail`);
+  const limit: RateLimit = {
+    name: 'report-mails',
+    subject: department.code,
+    maxCount: readSettings(environment, reportSettingsSchema).REPORT_MAILS_PER_HOUR,
+    windowMs: HOUR_MS,
+  };
+  const timestamp = await firestore.runTransaction((transaction) =>
+    consumeRateLimits(context, transaction, [limit]),
+  );
+  try {
+    const photo = await readPhoto(getReportReference(context, report.serverId), report.photoParts);
+    await sendMail(environment, createDutyMessage(report, department, photo));
+  } catch (error) {
+    await firestore.runTransaction((transaction) =>
+      refundRateLimits(context, transaction, [limit], timestamp),
+    );
+    throw error;
+  }
 }
 
 /** An SMTP error's message may hold the recipient, so only its code is logged. */
@@ -69,20 +71,13 @@ function describeMailError(error: unknown): string {
 
 /** Mails one report if its mail is due. After a failure it is due again when the lease ends. */
 export async function sendDutyMail(context: ServerContext, serverId: string): Promise<void> {
-  const claim = await claimMail(context, serverId);
-  if (!claim) return;
-  const { report, limit, timestamp } = claim;
   const reference = getReportReference(context, serverId);
+  const report = await claimMail(context, reference);
+  if (!report) return;
   try {
-    const department = await getDepartment(context, report.departmentCode);
-    if (!department.dutyEmail) throw new Error(`Department ${department.code} has no dutyEmail`);
-    const photo = await readPhoto(reference, report.photoParts);
-    await sendMail(context.environment, createDutyMessage(report, department, photo));
+    await sendWithinCap(context, report);
   } catch (error) {
     logger.error('Report mail failed', { serverId, reason: describeMailError(error) });
-    await context.firestore.runTransaction((transaction) =>
-      refundRateLimits(context, transaction, [limit], timestamp),
-    );
     return;
   }
   await reference.update({

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import type { Coordinates } from '../../domain/distance';
@@ -14,6 +14,8 @@ export interface MapProps {
 }
 
 export default function DeviceMap({ pin, pinColor, isDark, onPinChange }: MapProps): ReactElement {
+  const mapRef = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
   const isInteractive = onPinChange !== undefined;
   const coordinate = { latitude: pin.lat, longitude: pin.lng };
   const handleMove = (event: { nativeEvent: { coordinate: typeof coordinate } }): void => {
@@ -21,12 +23,19 @@ export default function DeviceMap({ pin, pinColor, isDark, onPinChange }: MapPro
     onPinChange?.({ lat: latitude, lng: longitude });
   };
 
+  // Moves only the centre: a controlled `region` would reset the zoom with each move of the pin.
+  useEffect(() => {
+    if (isReady)
+      mapRef.current?.animateCamera({ center: { latitude: pin.lat, longitude: pin.lng } });
+  }, [isReady, pin.lat, pin.lng]);
+
   return (
     <MapView
+      ref={mapRef}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
-      region={{
+      initialRegion={{
         ...coordinate,
         latitudeDelta: REGION_DELTA_DEGREES,
         longitudeDelta: REGION_DELTA_DEGREES,
@@ -36,7 +45,10 @@ export default function DeviceMap({ pin, pinColor, isDark, onPinChange }: MapPro
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
+      onMapReady={() => setIsReady(true)}
       onPress={handleMove}
+      // A tap on a labelled point of interest does not fire `onPress`.
+      onPoiClick={handleMove}
     >
       <Marker
         coordinate={coordinate}

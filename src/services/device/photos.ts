@@ -1,10 +1,12 @@
-import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 export const MAX_PHOTO_SIDE_PX = 1600;
-const THUMBNAIL_SIDE_PX = 320;
+export const THUMBNAIL_SIDE_PX = 320;
 const JPEG_QUALITY = 0.8;
+/** Where expo-image-picker writes, under the cache directory. */
+const PICKER_DIRECTORY_NAME = 'ImagePicker';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -24,9 +26,10 @@ export interface PhotoService {
   recoverPendingPhoto(): Promise<Photo | null>;
 }
 
-async function encodeJpeg(uri: string, maxSide: number): Promise<Uint8Array> {
-  const context = ImageManipulator.manipulate(uri);
-  const { width, height } = await context.renderAsync();
+/** The manipulator applies the EXIF orientation on load, and encodes the pixels alone. */
+async function encodeJpeg(original: ImageRef, maxSide: number): Promise<Uint8Array> {
+  const { width, height } = original;
+  const context = ImageManipulator.manipulate(original);
   if (Math.max(width, height) > maxSide) {
     context.resize(width >= height ? { width: maxSide } : { height: maxSide });
   }
@@ -40,14 +43,23 @@ async function encodeJpeg(uri: string, maxSide: number): Promise<Uint8Array> {
   }
 }
 
+/** After a kill with the camera open, Android also leaves the camera's own file in the directory. */
+function deletePickerFiles(uri: string): void {
+  const entries = [new File(uri), new Directory(Paths.cache, PICKER_DIRECTORY_NAME)];
+  for (const entry of entries) {
+    if (entry.exists) entry.delete();
+  }
+}
+
 async function consumePickedFile(uri: string): Promise<Photo> {
   try {
+    const original = await ImageManipulator.manipulate(uri).renderAsync();
     return {
-      bytes: await encodeJpeg(uri, MAX_PHOTO_SIDE_PX),
-      thumbnailBytes: await encodeJpeg(uri, THUMBNAIL_SIDE_PX),
+      bytes: await encodeJpeg(original, MAX_PHOTO_SIDE_PX),
+      thumbnailBytes: await encodeJpeg(original, THUMBNAIL_SIDE_PX),
     };
   } finally {
-    new File(uri).delete();
+    deletePickerFiles(uri);
   }
 }
 
@@ -59,9 +71,16 @@ export const devicePhotos: PhotoService = {
     }
     const launchPicker =
       source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-    const [asset] = (await launchPicker({ mediaTypes: 'images' })).assets ?? [];
-    if (!asset) return { status: 'cancelled' };
-    return { status: 'picked', photo: await consumePickedFile(asset.uri) };
+    try {
+      const [asset] = (await launchPicker({ mediaTypes: 'images' })).assets ?? [];
+      if (!asset) return { status: 'cancelled' };
+      return { status: 'picked', photo: await consumePickedFile(asset.uri) };
+    } catch (error) {
+      // Before Android 10, the camera also asks for the storage permission.
+      const isDenied = (error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS';
+      if (isDenied) return { status: 'denied' };
+      throw error;
+    }
   },
   async recoverPendingPhoto() {
     const result = await ImagePicker.getPendingResultAsync();
