@@ -13,7 +13,7 @@ export const tour: Tour = async (app, capture) => {
     app.page
       .getByText(text)
       .last()
-      .evaluate((element) => element.scrollIntoView());
+      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
   await app.completeOnboarding();
   await app.setPermission('location', 'blocked');

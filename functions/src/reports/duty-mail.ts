@@ -63,12 +63,6 @@ async function sendWithinCap(context: ServerContext, report: ReportRecord): Prom
   }
 }
 
-/** An SMTP error's message may hold the recipient, so only its code is logged. */
-function describeMailError(error: unknown): string {
-  const { code, message } = error as { code?: string | number; message: string };
-  return String(code ?? message);
-}
-
 /** Mails one report if its mail is due. After a failure it is due again when the lease ends. */
 export async function sendDutyMail(context: ServerContext, serverId: string): Promise<void> {
   const reference = getReportReference(context, serverId);
@@ -77,7 +71,7 @@ export async function sendDutyMail(context: ServerContext, serverId: string): Pr
   try {
     await sendWithinCap(context, report);
   } catch (error) {
-    logger.error('Report mail failed', { serverId, reason: describeMailError(error) });
+    logger.error('Report mail failed', { serverId, reason: (error as Error).message });
     return;
   }
   await reference.update({

@@ -54,14 +54,14 @@ export function ReportList({ overview, onEndReached }: ReportListProps): ReactEl
               <ListRow
                 icon="edit-note"
                 tone="grey"
-                title={list.draft}
-                subtitle={draft.category && categories[draft.category]}
+                title={
+                  draft.category ? `${list.draft} · ${categories[draft.category]}` : list.draft
+                }
+                subtitle={list.draftText}
                 onPress={() => navigation.navigate('ReportForm')}
               />
             </ListGroup>
           )}
-          {/* Makes the gap follow the last notice too. */}
-          <View />
         </View>
       }
       renderItem={({ item: report }) => (
@@ -78,7 +78,7 @@ export function ReportList({ overview, onEndReached }: ReportListProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.xs },
+  content: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.lg },
   header: { gap: spacing.md },
-  item: { paddingBottom: spacing.md },
+  item: { paddingTop: spacing.md },
 });

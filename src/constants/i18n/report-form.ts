@@ -16,9 +16,6 @@ export const reportFormStrings = defineDictionary(
     emergency: {
       text: 'Pas pour les urgences.',
       call: 'Appeler le 112',
-      confirmTitle: 'Appeler le 112 ?',
-      confirmText: 'Pour un danger immédiat. L’appel est gratuit, et votre brouillon est conservé.',
-      confirm: 'Appeler',
     },
     quota: {
       title: `Limite de ${MAX_REPORT_COUNT_PER_WINDOW} signalements par heure`,
@@ -67,9 +64,6 @@ export const reportFormStrings = defineDictionary(
     emergency: {
       text: 'Not for emergencies.',
       call: 'Call 112',
-      confirmTitle: 'Call 112?',
-      confirmText: 'For immediate danger. The call is free, and your draft is kept.',
-      confirm: 'Call',
     },
     quota: {
       title: `Limit of ${MAX_REPORT_COUNT_PER_WINDOW} reports an hour`,

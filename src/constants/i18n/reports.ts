@@ -27,6 +27,7 @@ export const reportStrings = defineDictionary(
         'Verglas, dépôt sauvage, rivière qui monte : la préfecture traite votre signalement sous 24 heures.',
       resumeDraft: 'Reprendre mon brouillon',
       draft: 'Brouillon',
+      draftText: 'À terminer, puis à envoyer',
       unsentTitle: (count: number) =>
         count > 1 ? `${count} signalements non envoyés` : '1 signalement non envoyé',
       unsentText: (count: number): string =>
@@ -121,6 +122,7 @@ export const reportStrings = defineDictionary(
         'Ice, illegal dumping, a rising river: the prefecture handles your report within 24 hours.',
       resumeDraft: 'Continue my draft',
       draft: 'Draft',
+      draftText: 'To finish and send',
       unsentTitle: (count) => (count > 1 ? `${count} reports not sent` : '1 report not sent'),
       unsentText: (count) =>
         count > 1 ? 'They have reached nobody yet.' : 'It has reached nobody yet.',

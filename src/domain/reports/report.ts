@@ -4,6 +4,8 @@ import type { Coordinates } from '../distance';
 
 const HOUR_MS = 3_600_000;
 
+export const REPORT_PAGE_SIZE = 20;
+
 /** Why the server will not accept a queued report as it is. */
 export type Refusal = 'content' | 'photo' | 'department';
 

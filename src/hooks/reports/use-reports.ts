@@ -2,7 +2,12 @@ import { REPORT_WINDOW_MS } from '@parvis/contract/reports/constants';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { computeQuota, type Quota } from '../../domain/reports/quota';
-import { NEW_DRAFT_KEY, type Report, type ReportDraft } from '../../domain/reports/report';
+import {
+  NEW_DRAFT_KEY,
+  REPORT_PAGE_SIZE,
+  type Report,
+  type ReportDraft,
+} from '../../domain/reports/report';
 import { openDraft } from '../../services/reports/drafts';
 import { getReportRuntime, REPORTS_QUERY_KEY } from '../../services/reports/report-runtime';
 import { listDrafts } from '../../storage/reports/drafts';
@@ -15,8 +20,6 @@ import {
 import { useNow } from '../use-now';
 import { useServices, useSession } from '../use-session';
 
-const PAGE_SIZE = 20;
-
 export interface ReportOverview {
   reports: Report[];
   unsentCount: number;
@@ -27,7 +30,7 @@ export interface ReportOverview {
 export function useReportOverview(): { query: UseQueryResult<ReportOverview>; loadMore(): void } {
   const session = useSession();
   const { database } = session;
-  const [maxCount, setMaxCount] = useState(PAGE_SIZE);
+  const [maxCount, setMaxCount] = useState(REPORT_PAGE_SIZE);
   const query = useQuery({
     queryKey: [REPORTS_QUERY_KEY, 'overview', maxCount],
     async queryFn() {
@@ -42,7 +45,7 @@ export function useReportOverview(): { query: UseQueryResult<ReportOverview>; lo
     gcTime: 0,
   });
   function loadMore(): void {
-    if (query.data?.reports.length === maxCount) setMaxCount(maxCount + PAGE_SIZE);
+    if (query.data?.reports.length === maxCount) setMaxCount(maxCount + REPORT_PAGE_SIZE);
   }
   return { query, loadMore };
 }

@@ -14,7 +14,7 @@ import { Touchable } from '../../ui/Touchable';
 import { CATEGORY_APPEARANCES } from '../report-appearance';
 
 /** Below this text width, the longest label no longer fits in a quarter of the row. */
-const FOUR_COLUMN_WIDTH = 385;
+const FOUR_COLUMN_WIDTH = 375;
 
 interface CategoryTilesProps {
   label: string;
@@ -29,7 +29,7 @@ export function CategoryTiles({ label, value, onChange }: CategoryTilesProps): R
   const { categories } = useStrings(reportStrings);
   const hasFourColumns = useTextWidth() >= FOUR_COLUMN_WIDTH;
   const isCompact = useIsCompact();
-  const gridStyle = hasFourColumns ? styles.quarter : styles.half;
+  const gridStyle = hasFourColumns ? styles.quarter : styles.third;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
@@ -81,7 +81,7 @@ const useStyles = createStylesHook(({ colors, cardShadow }) => ({
     boxShadow: cardShadow,
   },
   quarter: { width: '22%', minHeight: 102 },
-  half: { width: '45%' },
+  third: { width: '30%', minHeight: 102 },
   full: { width: '100%', flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.primary },
   label: { flexShrink: 1 },

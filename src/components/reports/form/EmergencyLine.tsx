@@ -1,27 +1,19 @@
+import { EUROPEAN_NUMBER } from '@parvis/content/emergency/national-numbers';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { reportFormStrings } from '../../../constants/i18n/report-form';
 import { alertColors, radii, spacing } from '../../../constants/theme';
-import { useLinks } from '../../../hooks/use-links';
 import { useStrings } from '../../../hooks/use-strings';
 import { createStylesHook } from '../../../hooks/use-theme';
+import { CallSheet } from '../../emergency/CallSheet';
 import { AppText } from '../../ui/AppText';
-import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
-
-const EMERGENCY_NUMBER = '112';
 
 export function EmergencyLine(): ReactElement {
   const styles = useStyles();
   const { emergency } = useStrings(reportFormStrings);
-  const { openUrl } = useLinks();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  function placeCall(): void {
-    setIsConfirming(false);
-    openUrl(`tel:${EMERGENCY_NUMBER}`);
-  }
 
   return (
     <View style={styles.line}>
@@ -36,21 +28,11 @@ export function EmergencyLine(): ReactElement {
       >
         <Icon name="call" color={alertColors.red.text} size={18} />
         <AppText variant="detailStrong" style={styles.number}>
-          {EMERGENCY_NUMBER}
+          {EUROPEAN_NUMBER.phone}
         </AppText>
       </Touchable>
       {isConfirming && (
-        <ConfirmSheet
-          title={emergency.confirmTitle}
-          text={emergency.confirmText}
-          confirm={{
-            label: emergency.confirm,
-            icon: 'call',
-            variant: 'danger',
-            onPress: placeCall,
-          }}
-          onClose={() => setIsConfirming(false)}
-        />
+        <CallSheet target={EUROPEAN_NUMBER} onClose={() => setIsConfirming(false)} />
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '../../../constants/i18n/common';
 import { reportFormStrings } from '../../../constants/i18n/report-form';
@@ -29,6 +29,8 @@ export function PinField({ pin, onChange, locatesOnMount }: PinFieldProps): Reac
   const { status, position, locate } = usePosition();
   // Only a requested fix moves the pin: the resident may have walked on, or placed it by hand.
   const isFixRequestedRef = useRef(locatesOnMount);
+  // Applies a requested fix even if it equals the previous one.
+  const [requestCount, setRequestCount] = useState(0);
 
   function changePin(nextPin: Coordinates | null): void {
     isFixRequestedRef.current = false;
@@ -38,6 +40,7 @@ export function PinField({ pin, onChange, locatesOnMount }: PinFieldProps): Reac
   function requestFix(): void {
     isFixRequestedRef.current = true;
     locate();
+    setRequestCount(requestCount + 1);
   }
 
   const applyFix = useEffectEvent(({ lat, lng }: Coordinates) => {
@@ -45,7 +48,7 @@ export function PinField({ pin, onChange, locatesOnMount }: PinFieldProps): Reac
   });
   useEffect(() => {
     if (position) applyFix(position);
-  }, [position]);
+  }, [position, requestCount]);
 
   if (pin) {
     return (
