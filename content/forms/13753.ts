@@ -22,7 +22,6 @@ export const lossDeclaration: FormDefinition = {
   code: '13753',
   version: '04',
   title: 'Déclaration de perte ou de vol',
-  url: 'https://www.formulaires.service-public.gouv.fr/gf/cerfa_13753.do',
   pageCount: 1,
   summaryFieldIds: ['vehicle_plate', 'vehicle_make'],
   instructions:

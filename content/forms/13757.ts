@@ -14,7 +14,6 @@ export const registrationMandate: FormDefinition = {
   code: '13757',
   version: '03',
   title: 'Mandat d’immatriculation',
-  url: 'https://www.formulaires.service-public.gouv.fr/gf/cerfa_13757.do',
   pageCount: 1,
   summaryFieldIds: ['vehicle_plate', 'agent_name'],
   instructions: 'Imprimez, signez, puis remettez le mandat à la personne qui fait la démarche.',

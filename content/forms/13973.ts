@@ -13,7 +13,6 @@ export const associationDeclaration: FormDefinition = {
   code: '13973',
   version: '04',
   title: 'Création d’une association',
-  url: 'https://www.formulaires.service-public.gouv.fr/gf/cerfa_13973.do',
   pageCount: 3,
   summaryFieldIds: ['title'],
   instructions:

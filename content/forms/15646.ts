@@ -23,7 +23,6 @@ export const minorExitAuthorisation: FormDefinition = {
   code: '15646',
   version: '01',
   title: 'Autorisation de sortie du territoire',
-  url: 'https://www.formulaires.service-public.gouv.fr/gf/cerfa_15646.do',
   pageCount: 1,
   summaryFieldIds: ['child_firstNames', 'child_lastName'],
   instructions:

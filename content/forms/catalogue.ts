@@ -1,4 +1,6 @@
 import type { FormDefinition } from '@parvis/contract/forms/definition';
+import type { ProcedureForm } from '@parvis/contract/procedures/schema';
+import { PROCEDURES } from '../procedures/catalogue';
 import { registrationRequest } from './13750/definition';
 import { lossDeclaration } from './13753';
 import { registrationMandate } from './13757';
@@ -17,4 +19,9 @@ export const FORM_DEFINITIONS: FormDefinition[] = [
 
 export function findFormDefinition(code: string): FormDefinition | undefined {
   return FORM_DEFINITIONS.find((definition) => definition.code === code);
+}
+
+/** The form as the bundled procedures name it, with its official address. */
+export function findProcedureForm(code: string): ProcedureForm | undefined {
+  return PROCEDURES.flatMap((procedure) => procedure.forms).find((form) => form.code === code);
 }

@@ -15,7 +15,7 @@ export const vinFields: FormField[] = [
   {
     id: 'vehicle_hasShortSerialNumber',
     type: 'checkbox',
-    label: 'Véhicule ancien, sans numéro VIN à 17 caractères',
+    label: 'Véhicule ancien, sans numéro VIN',
   },
   {
     id: 'vehicle_vin',

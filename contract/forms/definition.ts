@@ -134,7 +134,6 @@ export interface FormDefinition {
   /** The only version of the PDF that `placements` are valid for. */
   version: string;
   title: string;
-  url: string;
   /** Every page is A4 portrait. */
   pageCount: number;
   /** Their values name a draft in a list. */

@@ -221,7 +221,6 @@ export const registrationRequest: FormDefinition = {
   code: '13750',
   version: '07',
   title: 'Demande de carte grise',
-  url: 'https://www.formulaires.service-public.gouv.fr/gf/cerfa_13750.do',
   pageCount: 1,
   summaryFieldIds: ['vehicle_plate', 'foreignPlate', 'vehicle_make'],
   instructions:

@@ -26,7 +26,6 @@ export const transferCertificate: FormDefinition = {
   code: '15776',
   version: '02',
   title: 'Certificat de cession',
-  url: 'https://www.formulaires.service-public.gouv.fr/gf/cerfa_15776.do',
   pageCount: 2,
   summaryFieldIds: ['vehicle_plate', 'vehicle_make'],
   instructions:

@@ -11,9 +11,7 @@ import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { PdfButtons } from './PdfButtons';
 
-type BlankFormLink = Pick<ProcedureForm, 'code' | 'title' | 'url'>;
-
-function BlankFormActions({ form }: { form: BlankFormLink }): ReactElement {
+function BlankFormActions({ form }: { form: ProcedureForm }): ReactElement {
   const strings = useStrings(formStrings).pdf;
   const { retry } = useStrings(commonStrings);
   const { openWebPage } = useLinks();
@@ -52,7 +50,7 @@ function BlankFormActions({ form }: { form: BlankFormLink }): ReactElement {
 }
 
 interface BlankFormSheetProps {
-  form: BlankFormLink;
+  form: ProcedureForm;
   onClose: () => void;
 }
 

@@ -6,6 +6,7 @@ import { commonStrings } from '../../constants/i18n/common';
 import { formStrings } from '../../constants/i18n/forms';
 import { spacing } from '../../constants/theme';
 import {
+  findIncompleteSection,
   getDraftSummary,
   getStepIndex,
   listStepIds,
@@ -34,6 +35,8 @@ export function DraftRow({ definition, draft }: DraftRowProps): ReactElement {
   const summary = getDraftSummary(definition, draft);
   const stepNumber = getStepIndex(definition, draft) + 1;
   const stepCount = listStepIds(definition, draft.fields).length;
+  const now = new Date();
+  const isReady = stepNumber === stepCount && !findIncompleteSection(definition, draft.fields, now);
 
   return (
     <View style={styles.row}>
@@ -41,14 +44,14 @@ export function DraftRow({ definition, draft }: DraftRowProps): ReactElement {
         icon="edit-note"
         tone="violet"
         title={summary || strings.untitled}
-        subtitle={strings.edited(formatRelativeDateTime(draft.updatedAt, new Date(), language))}
+        subtitle={strings.edited(formatRelativeDateTime(draft.updatedAt, now, language))}
         trailingIcon={null}
         style={styles.link}
         onPress={() =>
           navigation.navigate('FormFill', { formCode: draft.formCode, draftId: draft.id })
         }
       >
-        {stepNumber === stepCount ? (
+        {isReady ? (
           <Chip tone="green" icon="check" label={strings.ready} />
         ) : (
           <Chip tone="grey" label={step(stepNumber, stepCount)} />

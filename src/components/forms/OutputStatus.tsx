@@ -1,3 +1,4 @@
+import { findProcedureForm } from '@parvis/content/forms/catalogue';
 import { formatFormReference, type FormDefinition } from '@parvis/contract/forms/definition';
 import { useState, type ReactElement } from 'react';
 import { formStrings } from '../../constants/i18n/forms';
@@ -24,7 +25,7 @@ export function OutputStatus({ definition, output, hasFailed }: OutputStatusProp
   const closeSheet = (): void => setOpenSheet(null);
 
   if (!output && hasFailed) {
-    return <Notice tone="red" icon="error" title={review.failedTitle} text={pdf.failed} />;
+    return <Notice tone="red" icon="error" title={review.failedTitle} text={review.failedText} />;
   }
   if (!output || output.status === 'filled') {
     return (
@@ -38,6 +39,7 @@ export function OutputStatus({ definition, output, hasFailed }: OutputStatusProp
   }
 
   const isMismatched = output.status === 'mismatched';
+  const form = findProcedureForm(definition.code);
   return (
     <>
       <Notice
@@ -62,7 +64,7 @@ export function OutputStatus({ definition, output, hasFailed }: OutputStatusProp
           onPress={() => setOpenSheet('answerSheet')}
         />
       </ListGroup>
-      {openSheet === 'blankForm' && <BlankFormSheet form={definition} onClose={closeSheet} />}
+      {openSheet === 'blankForm' && form && <BlankFormSheet form={form} onClose={closeSheet} />}
       {openSheet === 'answerSheet' && (
         <Sheet
           title={review.answerSheet}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { commonStrings } from '../../constants/i18n/common';
 import { formStrings } from '../../constants/i18n/forms';
-import { isSectionComplete } from '../../domain/forms/validation';
+import { findIncompleteSection } from '../../domain/forms/drafts';
 import { listVisibleSections } from '../../domain/forms/visibility';
 import type { DraftEditor } from '../../hooks/forms/use-draft-editor';
 import { useFormOutput } from '../../hooks/forms/use-form-output';
@@ -19,15 +19,15 @@ export function ReviewStep({ editor }: { editor: DraftEditor }): ReactElement {
   const { review, preview, leave } = useStrings(formStrings);
   const { retry } = useStrings(commonStrings);
   const fields = useStore(store, ({ draft }) => draft.fields);
-  const { openStep } = store.getState();
+  const { reviseSection } = store.getState();
   const now = new Date();
   const sections = listVisibleSections(definition, fields);
-  const incompleteSection = sections.find((section) => !isSectionComplete(section, fields, now));
+  const incompleteSection = findIncompleteSection(definition, fields, now);
   const output = useFormOutput(definition, fields, !incompleteSection);
 
   function renderFooter(): ReactElement {
     if (incompleteSection) {
-      return <Button label={review.complete} onPress={() => openStep(incompleteSection.id)} />;
+      return <Button label={review.complete} onPress={() => reviseSection(incompleteSection.id)} />;
     }
     if (output.isPending || output.data?.status === 'filled') {
       return <PdfButtons file={output.data?.file} openLabel={preview} />;
@@ -59,7 +59,7 @@ export function ReviewStep({ editor }: { editor: DraftEditor }): ReactElement {
           section={section}
           values={fields}
           now={now}
-          onEdit={() => openStep(section.id)}
+          onEdit={() => reviseSection(section.id)}
         />
       ))}
     </StepScreen>

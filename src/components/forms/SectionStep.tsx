@@ -36,7 +36,8 @@ export function SectionStep({ editor, section }: SectionStepProps): ReactElement
   function openNextStep(): void {
     Keyboard.dismiss();
     // A second tap may land after the first one has left this step.
-    if (editor.store.getState().draft.stepId === section.id) editor.moveStep(1);
+    const state = editor.store.getState();
+    if (state.draft.stepId === section.id) state.openNextStep();
   }
 
   function submitSection(): void {

@@ -83,7 +83,11 @@ export function StepScreen({
         <AppText variant="title" role="heading">
           {title}
         </AppText>
-        {description ? <AppText color="textMuted">{description}</AppText> : null}
+        {description ? (
+          <AppText variant="detail" color="textMuted">
+            {description}
+          </AppText>
+        ) : null}
       </View>
       {children}
       <Notice icon="lock" text={strings.privacy} />

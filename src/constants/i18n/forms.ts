@@ -44,10 +44,11 @@ export const formStrings = defineDictionary(
       mismatchedTitle: 'Le formulaire officiel a changé',
       mismatchedText:
         'Parvis ne sait pas encore remplir cette version. Imprimez le formulaire vierge et recopiez-y vos réponses.',
-      unavailableTitle: 'Le formulaire n’est pas encore sur ce téléphone',
+      unavailableTitle: 'Formulaire non téléchargé',
       unavailableText:
-        'Son téléchargement a échoué. Vos réponses sont conservées : réessayez avec du réseau, ou recopiez-les sur un formulaire papier.',
+        'Vos réponses sont conservées : réessayez avec du réseau, ou recopiez-les sur un formulaire papier.',
       failedTitle: 'Le PDF n’a pas pu être créé',
+      failedText: 'Vos réponses sont conservées. Vérifiez l’espace libre, puis réessayez.',
       answerSheet: 'Vos réponses',
       answerSheetDetail: 'PDF à recopier',
     },
@@ -116,8 +117,9 @@ export const formStrings = defineDictionary(
         'Parvis cannot fill this version yet. Print the blank form and copy your answers onto it.',
       unavailableTitle: 'The form is not on this phone yet',
       unavailableText:
-        'It could not be downloaded. Your answers are safe: try again with a connection, or copy them onto a paper form.',
+        'Your answers are safe: try again with a connection, or copy them onto a paper form.',
       failedTitle: 'The PDF could not be created',
+      failedText: 'Your answers are safe. Check your free space, then try again.',
       answerSheet: 'Your answers',
       answerSheetDetail: 'PDF to copy from',
     },

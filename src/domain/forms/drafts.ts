@@ -1,4 +1,5 @@
-import type { FormDefinition, FormValues } from '@parvis/contract/forms/definition';
+import type { FormDefinition, FormSection, FormValues } from '@parvis/contract/forms/definition';
+import { isSectionComplete } from './validation';
 import { getFieldValue, listFields, listVisibleSections } from './visibility';
 
 /** The step after the last section. */
@@ -30,6 +31,16 @@ export function getStepIndex(
   draft: Pick<FormDraft, 'fields' | 'stepId'>,
 ): number {
   return Math.max(0, listStepIds(definition, draft.fields).indexOf(draft.stepId));
+}
+
+export function findIncompleteSection(
+  definition: FormDefinition,
+  values: FormValues,
+  now: Date,
+): FormSection | undefined {
+  return listVisibleSections(definition, values).find(
+    (section) => !isSectionComplete(section, values, now),
+  );
 }
 
 export function getDraftSummary(definition: FormDefinition, draft: FormDraft): string {

@@ -4,17 +4,18 @@ import { loadBlankPdfFile, type PdfFile } from '../../services/forms/pdf-files';
 import { findBlankFormRecord } from '../../storage/forms/blank-forms';
 import { useSession } from '../use-session';
 
-/** Downloads or revalidates the blank form in the background, so that it later works offline. */
-export function useBlankFormDownload(code: string): UseQueryResult {
-  return useQuery(createBlankFormQuery(useSession(), code));
+/** Downloads or revalidates the blank form for offline use, and never re-renders its caller. */
+export function useBlankFormDownload(code: string): void {
+  useQuery({ ...createBlankFormQuery(useSession(), code), notifyOnChangeProps: [] });
 }
 
+/** Also downloads the blank form, like `useBlankFormDownload`. */
 export function useIsBlankFormStored(code: string): boolean {
-  const { database } = useSession();
-  const download = useBlankFormDownload(code);
+  const session = useSession();
+  const download = useQuery(createBlankFormQuery(session, code));
   const { data: wasStored } = useQuery({
     queryKey: ['isBlankFormStored', code],
-    queryFn: async () => (await findBlankFormRecord(database, code)) !== undefined,
+    queryFn: async () => (await findBlankFormRecord(session.database, code)) !== undefined,
   });
   return download.data !== undefined || wasStored === true;
 }

@@ -16,8 +16,6 @@ export interface DraftEditor {
   store: DraftStore;
   /** The other drafts on the phone, the most recent first. */
   otherDrafts: FormDraft[];
-  /** Opens the step that is `offset` steps away; returns false if there is none. */
-  moveStep(offset: 1 | -1): boolean;
   leaveForm(): void;
 }
 
@@ -39,29 +37,22 @@ export function useDraftEditor(
       stepId: listStepIds(definition, fields)[stepIndex] ?? REVIEW_STEP_ID,
       updatedAt: savedDraft?.updatedAt ?? new Date().toISOString(),
     };
-    const store = createDraftStore(database, {
+    const store = createDraftStore(database, definition, {
       draft,
       saveStatus: savedDraft ? 'saved' : 'untouched',
     });
 
-    function moveStep(offset: 1 | -1): boolean {
-      const { draft: currentDraft, openStep } = store.getState();
-      const stepIds = listStepIds(definition, currentDraft.fields);
-      const stepId = stepIds[getStepIndex(definition, currentDraft) + offset];
-      if (stepId) openStep(stepId);
-      return stepId !== undefined;
-    }
-
     const otherDrafts = drafts.filter(({ id }) => id !== draft.id);
     const leaveForm = (): void => navigation.dispatch(StackActions.pop());
-    return { definition, store, otherDrafts, moveStep, leaveForm };
+    return { definition, store, otherDrafts, leaveForm };
   });
 
   // The back arrow and Android's back button go to the previous step; a swipe on iOS leaves.
   useEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
-        if (event.data.action.type === 'GO_BACK' && editor.moveStep(-1)) event.preventDefault();
+        if (event.data.action.type !== 'GO_BACK') return;
+        if (editor.store.getState().openPreviousStep()) event.preventDefault();
       }),
     [navigation, editor],
   );

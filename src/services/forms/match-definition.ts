@@ -63,7 +63,7 @@ function isUnderArea(widget: PDFWidgetAnnotation, { rectangle, pdfField }: Area)
 
 /**
  * Whether `document` is the PDF that `definition` was measured on. A PDF with fields must have
- * each named field in its place; a flat one must have no field and print the form's reference.
+ * each named field under its area; a flat one must have no field and print the form's reference.
  */
 export function matchesDefinition(document: PDFDocument, definition: FormDefinition): boolean {
   const pages = document.getPages();

@@ -13,7 +13,7 @@ import {
   type PDFPage,
 } from 'pdf-lib';
 
-/** The places on `page` where AcroForm fields are shown. */
+/** The annotations that show AcroForm fields on `page`. */
 export function listWidgets(page: PDFPage): PDFWidgetAnnotation[] {
   return (page.node.Annots()?.asArray() ?? [])
     .map((reference) => page.doc.context.lookup(reference))

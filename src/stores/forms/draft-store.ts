@@ -1,6 +1,12 @@
-import type { FormValues } from '@parvis/contract/forms/definition';
+import type { FormDefinition, FormValues } from '@parvis/contract/forms/definition';
 import { createStore, type StoreApi } from 'zustand';
-import type { FormDraft } from '../../domain/forms/drafts';
+import {
+  findIncompleteSection,
+  getStepIndex,
+  listStepIds,
+  REVIEW_STEP_ID,
+  type FormDraft,
+} from '../../domain/forms/drafts';
 import type { SqlExecutor } from '../../storage/database';
 import { saveDraft } from '../../storage/forms/drafts';
 import { reportError } from '../../utils/report-error';
@@ -10,7 +16,11 @@ interface DraftStoreState {
   /** `untouched` is a new form, which has no row until something is typed. */
   saveStatus: 'untouched' | 'saved' | 'failed';
   updateFields(changes: FormValues): void;
-  openStep(stepId: string): void;
+  /** Opens a section from the review, which the next and previous steps then lead back to. */
+  reviseSection(sectionId: string): void;
+  openNextStep(): void;
+  /** Returns false on the first step. */
+  openPreviousStep(): boolean;
   /** Writes the whole draft, so it also makes up for earlier failures. */
   save(): void;
 }
@@ -20,22 +30,13 @@ export type DraftStore = StoreApi<DraftStoreState>;
 /** The draft being edited. Each change is written at once: the system may end the app any time. */
 export function createDraftStore(
   database: SqlExecutor,
+  definition: FormDefinition,
   initialState: Pick<DraftStoreState, 'draft' | 'saveStatus'>,
 ): DraftStore {
-  return createStore<DraftStoreState>((setState, getState) => ({
-    ...initialState,
-    updateFields(changes) {
-      const { draft, save } = getState();
-      if (Object.entries(changes).every(([id, value]) => draft.fields[id] === value)) return;
-      const fields = { ...draft.fields, ...changes };
-      setState({ draft: { ...draft, fields, updatedAt: new Date().toISOString() } });
-      save();
-    },
-    openStep(stepId) {
-      setState(({ draft }) => ({ draft: { ...draft, stepId } }));
-      getState().save();
-    },
-    save() {
+  return createStore<DraftStoreState>((setState, getState) => {
+    let isRevising = false;
+
+    function save(): void {
       saveDraft(database, getState().draft).then(
         () => setState({ saveStatus: 'saved' }),
         (error: unknown) => {
@@ -43,6 +44,44 @@ export function createDraftStore(
           setState({ saveStatus: 'failed' });
         },
       );
-    },
-  }));
+    }
+
+    function findAdjacentStepId(offset: 1 | -1): string | undefined {
+      const { draft } = getState();
+      return listStepIds(definition, draft.fields)[getStepIndex(definition, draft) + offset];
+    }
+
+    function openStep(stepId: string): void {
+      if (stepId === REVIEW_STEP_ID) isRevising = false;
+      setState(({ draft }) => ({ draft: { ...draft, stepId } }));
+      save();
+    }
+
+    return {
+      ...initialState,
+      save,
+      updateFields(changes) {
+        const { draft } = getState();
+        if (Object.entries(changes).every(([id, value]) => draft.fields[id] === value)) return;
+        const fields = { ...draft.fields, ...changes };
+        setState({ draft: { ...draft, fields, updatedAt: new Date().toISOString() } });
+        save();
+      },
+      reviseSection(sectionId) {
+        isRevising = true;
+        openStep(sectionId);
+      },
+      openNextStep() {
+        const stepId = isRevising
+          ? findIncompleteSection(definition, getState().draft.fields, new Date())?.id
+          : findAdjacentStepId(1);
+        openStep(stepId ?? REVIEW_STEP_ID);
+      },
+      openPreviousStep() {
+        const stepId = isRevising ? REVIEW_STEP_ID : findAdjacentStepId(-1);
+        if (stepId) openStep(stepId);
+        return stepId !== undefined;
+      },
+    };
+  });
 }
