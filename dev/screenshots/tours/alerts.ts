@@ -48,7 +48,7 @@ async function visitSampleAlerts(app: AppDriver, capture: Capture): Promise<void
   for (const [title, name] of [
     ['Neige et verglas', 'detail-orange'],
     ['Exercice de sécurité', 'detail-announced'],
-    ['Crue de l’Isère', 'detail-past'],
+    [`${strings.severities.red} · `, 'detail-past'],
     [strings.advice.title, 'advice'],
   ] as const) {
     await app.tap(title);

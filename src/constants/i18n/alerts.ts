@@ -25,6 +25,7 @@ export const alertStrings = defineDictionary(
     },
     phases: { active: 'En cours', announced: 'À venir', past: '30 derniers jours' },
     unread: 'Non lue',
+    invitation: { title: 'Recevoir les alertes', subtitle: 'Activez les notifications' },
     summary: (count: number, time: string) => `${count || 'Aucune'} en cours · à jour à ${time}`,
     showOlder: (count: number) => `Afficher les plus anciennes (${count})`,
     period: {
@@ -53,7 +54,7 @@ export const alertStrings = defineDictionary(
       expectedEnd: 'Fin prévue',
       advice: 'Que faire ?',
       officialAdvice: 'Consignes de la préfecture',
-      updated: (dateTime: string) => `Mise à jour par la préfecture ${dateTime}`,
+      updated: (dateTime: string) => `Actualisée ${dateTime}`,
       emergencyNumbers: 'Numéros d’urgence',
       unreachableTitle: 'Impossible de charger cette alerte',
       unreachableText:
@@ -140,6 +141,7 @@ export const alertStrings = defineDictionary(
     },
     phases: { active: 'Active', announced: 'Upcoming', past: 'Last 30 days' },
     unread: 'Unread',
+    invitation: { title: 'Receive alerts', subtitle: 'Turn on notifications' },
     summary: (count, time) => `${count || 'None'} active · updated at ${time}`,
     showOlder: (count) => `Show older alerts (${count})`,
     period: {
@@ -168,7 +170,7 @@ export const alertStrings = defineDictionary(
       expectedEnd: 'Expected end',
       advice: 'What to do',
       officialAdvice: 'Instructions from the prefecture',
-      updated: (dateTime) => `Updated by the prefecture ${dateTime}`,
+      updated: (dateTime) => `Updated ${dateTime}`,
       emergencyNumbers: 'Emergency numbers',
       unreachableTitle: 'This alert could not be loaded',
       unreachableText:

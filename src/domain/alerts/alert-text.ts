@@ -31,7 +31,8 @@ export function formatAlertPeriod(alert: Alert, now: Date, language: Language): 
   }
   if (alert.endsAt === null) return period.openEnded;
   if (phase === 'active') return formatEnd(alert.endsAt, now, language);
-  const endDay = formatRelativeDay(alert.endsAt, now, language);
+  // A listed alert ended at most 30 days ago, so its year is left out.
+  const endDay = formatRelativeDay(alert.endsAt, now, language).replace(/ \d{4}$/, '');
   return isAlertCancelled(alert) ? period.cancelled(endDay) : period.ended(endDay);
 }
 

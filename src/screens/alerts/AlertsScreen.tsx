@@ -1,10 +1,9 @@
 import { ALERT_CATEGORIES } from '@parvis/contract/alerts/constants';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { AlertList, type CategoryFilter } from '../../components/alerts/AlertList';
+import { AlertShortcuts } from '../../components/alerts/AlertShortcuts';
 import { FilterChips } from '../../components/ui/FilterChips';
-import { ListGroup } from '../../components/ui/ListGroup';
-import { ListRow } from '../../components/ui/ListRow';
 import { LoadErrorState } from '../../components/ui/LoadErrorState';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonList } from '../../components/ui/Skeleton';
@@ -19,7 +18,6 @@ import { useLanguage, useStrings } from '../../hooks/use-strings';
 import { formatTime } from '../../utils/format-date';
 
 export function AlertsScreen(): ReactElement {
-  const navigation = useNavigation();
   const strings = useStrings(alertStrings);
   const language = useLanguage();
   const department = useDepartment();
@@ -56,17 +54,7 @@ export function AlertsScreen(): ReactElement {
       ) : (
         <SkeletonList />
       )}
-      <ListGroup>
-        <ListRow
-          icon="health-and-safety"
-          tone="teal"
-          title={strings.advice.title}
-          subtitle={strings.advice.subtitle}
-          onPress={() =>
-            navigation.navigate('AlertAdvice', { category: filter === 'all' ? 'weather' : filter })
-          }
-        />
-      </ListGroup>
+      <AlertShortcuts category={filter === 'all' ? 'weather' : filter} />
     </Screen>
   );
 }

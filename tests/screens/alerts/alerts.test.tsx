@@ -91,6 +91,14 @@ describe('the list', () => {
     expect(await screen.findByText('Aucune alerte en cours')).toBeOnTheScreen();
   });
 
+  it('offers to turn on notifications while they are off', async () => {
+    const phone = await launchWithAlerts([], 'alerts');
+
+    await press(/^Recevoir les alertes/);
+
+    expect(await phone.notifications.getPermission()).toBe('granted');
+  });
+
   it('loads on retry after a first sync that failed', async () => {
     const phone = await createPhone();
     await launchApp(phone, 'alerts');

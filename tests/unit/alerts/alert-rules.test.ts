@@ -170,6 +170,7 @@ it.each([
   [-1, null, 'jusqu’à nouvel ordre'],
   [21, 30, 'débute demain à 7\u00A0h'],
   [-30, -24, 'terminée hier'],
+  [-400, -336, 'terminée le 28 décembre'],
   [24, -1, 'annulée aujourd’hui'],
 ])('formats the period from hour %s to hour %s as "%s"', (startHour, endHour, expectedText) => {
   expect(formatAlertPeriod(createTimedAlert('id', 'red', startHour, endHour), NOW, 'fr')).toBe(
