@@ -63,7 +63,7 @@ export const accommodationCertificate: Procedure = {
     {
       id: 'address-proof',
       label: 'Justificatifs de domicile récents',
-      detail: 'Facture d’eau, d’électricité ou de téléphone, ou quittance de loyer.',
+      detail: 'Pour ce logement : quittance de loyer ou facture (électricité, eau, téléphone).',
     },
     {
       id: 'income-proof',

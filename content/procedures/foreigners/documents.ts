@@ -61,7 +61,7 @@ export function createAddressDocuments(maxAgeMonths: number): RequiredDocument[]
     {
       id: 'address-proof',
       label: 'Justificatif de domicile',
-      detail: `${maxAge} : facture d’électricité, de gaz, d’eau, de téléphone fixe ou d’internet, bail ou quittance de loyer.`,
+      detail: `${maxAge} : bail, quittance de loyer ou facture (électricité, gaz, eau, internet, téléphone fixe).`,
       unless: [{ housing: ['hosted', 'hotel'] }],
     },
     { ...hostCertificate, detail: `${maxAge}, datée et signée par la personne qui vous héberge.` },
@@ -75,7 +75,7 @@ export function createAddressDocuments(maxAgeMonths: number): RequiredDocument[]
       id: 'host-address-proof',
       label: 'Justificatif de domicile de l’hébergeant',
       detail:
-        'Si l’adresse de sa carte n’est plus la bonne : bail, acte de propriété, taxe d’habitation, ou facture d’électricité, de gaz, d’eau, de téléphone fixe ou d’internet.',
+        'Si l’adresse de sa carte n’est plus la bonne : bail, acte de propriété, taxe d’habitation ou facture (électricité, gaz, eau, internet, téléphone fixe).',
       when: [{ housing: ['hosted'] }],
     },
     { id: 'hotel-certificate', label: 'Attestation de l’hôtelier', when: [{ housing: ['hotel'] }] },

@@ -12,6 +12,8 @@ import { anefOption } from './links';
 import { permitHousingQuestion } from './questions';
 import { collectionStep } from './steps';
 
+const OMITTED_CASES = 'Carte délivrée à un Européen ou à sa famille.';
+
 const ABROAD: Condition = { location: ['abroad'] };
 
 const duplicateQuestions: Question[] = [
@@ -103,7 +105,7 @@ export const lostPermit: Procedure = {
   forms: [],
   onlineOptions: [anefOption],
   officeServices: ['digital_help'],
-  omittedCases: 'Carte d’un Européen ou d’un membre de sa famille.',
+  omittedCases: OMITTED_CASES,
   source: {
     url: 'https://www.service-public.gouv.fr/particuliers/vosdroits/F21032',
     updatedOn: '2026-07-01',
@@ -165,6 +167,7 @@ export const stolenPermit: Procedure = {
     },
   ],
   officeServices: ['police', 'digital_help'],
+  omittedCases: OMITTED_CASES,
   source: {
     url: 'https://www.service-public.gouv.fr/particuliers/vosdroits/F22312',
     updatedOn: '2026-07-01',

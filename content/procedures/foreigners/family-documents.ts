@@ -1,7 +1,7 @@
 import type { RequiredDocument } from '@parvis/contract/procedures/schema';
 
 export const FRENCH_NATIONALITY_DETAIL =
-  'Carte d’identité ou passeport en cours de validité, ou certificat de nationalité française de moins de 6 mois.';
+  'Sa carte d’identité ou son passeport valide. Un certificat de nationalité française convient s’il a moins de 6 mois.';
 
 export const marriageCertificate: RequiredDocument = {
   id: 'marriage-certificate',
@@ -37,7 +37,7 @@ export const childBirthCertificate: RequiredDocument = {
 export const childResidenceProof: RequiredDocument = {
   id: 'child-residence-proof',
   label: 'Preuve que l’enfant vit en France',
-  detail: 'Certificat de scolarité ou de crèche, ou tout autre document.',
+  detail: 'Toute preuve est admise, par exemple un certificat de l’école ou de la crèche.',
 };
 
 export const childSupportProof: RequiredDocument = {

@@ -173,7 +173,7 @@ export const incomeDocuments: RequiredDocument[] = [
     id: 'sponsor-income-proof',
     label: 'Ressources du proche qui vous prend en charge',
     detail:
-      'Pour vos parents, ajoutez la copie recto verso de leur titre de séjour ou de leur carte d’identité.',
+      'Pour vos parents, ajoutez leur carte d’identité ou leur titre de séjour, copié recto verso.',
     when: [{ income: ['dependant'] }],
   },
 ];

@@ -194,6 +194,9 @@ export const naturalisation: Procedure = {
   ],
   notices: [
     {
+      text: 'Si vous cumulez plusieurs situations, joignez les justificatifs de chacune. Par exemple, un salarié qui touche des allocations familiales ou une aide au logement ajoute leur dernier relevé de versement.',
+    },
+    {
       text: 'Les 5 ans de résidence tombent à 2 ans avec un diplôme du supérieur français obtenu après 2 ans d’études. Aucune durée n’est exigée d’un réfugié. D’autres exceptions existent.',
     },
     {

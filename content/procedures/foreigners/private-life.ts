@@ -7,6 +7,7 @@ import {
   COUNTER_GROUNDS,
   FIRST_CARD,
   PARENT,
+  PERSONAL_TIES,
   PROTECTION_ORDER,
   RENEWAL,
   REUNIFICATION,
@@ -205,6 +206,14 @@ export const privateLifePermit: Procedure = {
     collectionStep,
   ],
   notices: [
+    {
+      text: 'Vous pouvez demander cette carte même en situation irrégulière. Si vous n’avez aucune preuve d’entrée régulière, interrogez la préfecture.',
+      when: [{ ...PARENT, request: ['first'] }],
+    },
+    {
+      text: 'Si votre conjoint étranger vit en France avec un titre de séjour depuis 18 mois ou plus, c’est le regroupement familial qui s’applique. Si votre conjoint ou votre parent a une carte « talent », demandez la carte « talent famille ».',
+      when: [{ ...PERSONAL_TIES, ...FIRST_CARD }],
+    },
     {
       text: 'Il faut vivre en France depuis cet âge avec votre père ou votre mère. Pour les Tunisiens, la limite est de 10 ans.',
       when: [ARRIVED_AS_CHILD],

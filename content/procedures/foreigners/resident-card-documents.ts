@@ -120,7 +120,7 @@ const dependantDocuments: RequiredDocument[] = [
     id: 'no-income-proof',
     label: 'Preuve de votre absence de ressources',
     detail:
-      'Avis d’imposition ou de non-imposition, relevé de compte, certificat médical d’une infirmité qui empêche de travailler…',
+      'Par exemple un relevé de compte, votre avis d’impôt ou, si une infirmité vous empêche de travailler, un certificat médical.',
     when: [{ over21: ['yes'] }],
   },
   {

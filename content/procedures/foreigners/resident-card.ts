@@ -60,7 +60,11 @@ export const residentCard: Procedure = {
       detail: 'En timbre fiscal, pour la famille d’un réfugié.',
       when: [REFUGEE_FAMILY],
     },
-    { amountEur: 350, detail: 'En timbre fiscal, pour une première carte.' },
+    {
+      amountEur: 350,
+      detail:
+        'En timbre fiscal, pour une première carte. Gratuit pour un réfugié ou un protégé subsidiaire, 50 € pour la famille d’un réfugié.',
+    },
   ],
   questions: [
     {
@@ -151,7 +155,7 @@ export const residentCard: Procedure = {
     },
     {
       text: 'Une déclaration de domiciliation peut remplacer le justificatif de domicile.',
-      when: [REFUGEE],
+      when: [REFUGEE, REFUGEE_FAMILY],
     },
     { text: 'Il faut avoir une carte pluriannuelle depuis 4 ans.', when: [SUBSIDIARY_PROTECTION] },
     {

@@ -219,7 +219,7 @@ export const studentPermit: Procedure = {
   ],
   officeServices: ['digital_help'],
   omittedCases:
-    'Demande de visa depuis l’étranger, mobilité depuis un autre pays européen, première carte sans visa de long séjour (concours réussi, scolarité en France depuis vos 16 ans).',
+    'Étudiant européen, demande de visa depuis l’étranger, mobilité depuis un autre pays européen, première carte sans visa de long séjour (concours réussi, scolarité en France depuis vos 16 ans).',
   source: {
     url: 'https://www.service-public.gouv.fr/particuliers/vosdroits/F2231',
     updatedOn: '2026-12-01',

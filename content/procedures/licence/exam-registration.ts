@@ -185,7 +185,7 @@ export const examRegistration: Procedure = {
   ],
   notices: [
     {
-      text: 'En candidat libre, un proche titulaire du permis B vous accompagne à l’épreuve de conduite. Votre lien se déclare par une attestation sur l’honneur.',
+      text: 'En candidat libre, venez à l’épreuve de conduite avec une voiture à double commande et un proche titulaire du permis B, qui ne soit pas un professionnel de l’éducation routière. Votre lien se déclare par une attestation sur l’honneur.',
       when: [{ training: ['self'] }],
     },
     {
@@ -221,7 +221,7 @@ export const examRegistration: Procedure = {
   ],
   officeServices: ['digital_help'],
   omittedCases:
-    'Majeur sous tutelle, dispense du code, numéro NEPH perdu ou trop ancien. Domicile à l’hôtel, au camping ou sur un bateau, absence de domicile stable.',
+    'Majeur sous tutelle, ajout de la catégorie B à un autre permis, dispense ou aménagement du code, numéro NEPH perdu ou trop ancien. Domicile à l’hôtel, au camping ou sur un bateau, absence de domicile stable.',
   source: {
     url: 'https://www.service-public.gouv.fr/particuliers/vosdroits/F2828',
     updatedOn: '2025-05-26',

@@ -20,7 +20,7 @@ export const pointsBalance: Procedure = {
   ],
   channel: 'online',
   highlights: ['En ligne'],
-  fees: [],
+  fees: [{ amountEur: 0, detail: 'Le service Mes points permis est gratuit.' }],
   questions: [],
   requiredDocs: [
     {

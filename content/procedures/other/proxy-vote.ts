@@ -205,7 +205,7 @@ export const proxyVote: Procedure = {
   ],
   officeServices: ['police'],
   omittedCases:
-    'Résiliation, démarche depuis l’étranger, électeur inscrit en Nouvelle-Calédonie ou placé sous tutelle.',
+    'Résiliation, démarche depuis l’étranger, électeur inscrit sur une liste consulaire ou en Nouvelle-Calédonie, électeur sous tutelle.',
   source: {
     url: 'https://www.service-public.gouv.fr/particuliers/vosdroits/F1604',
     updatedOn: '2026-02-02',

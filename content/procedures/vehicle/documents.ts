@@ -73,7 +73,7 @@ export const inspectionReport: RequiredDocument = {
   id: 'inspection-report',
   label: 'Contrôle technique',
   detail:
-    'De moins de 6 mois le jour de la demande de carte grise. Si une contre-visite est prescrite, son délai de 2 mois ne doit pas être écoulé.',
+    'Il doit avoir moins de 6 mois quand la carte grise est demandée. Si une contre-visite est prescrite, son délai de 2 mois ne doit pas être écoulé.',
   unless: [isInspectionExempt],
 };
 
@@ -127,7 +127,7 @@ export const taxClearance: RequiredDocument = {
   id: 'tax-clearance',
   label: 'Quitus fiscal',
   detail:
-    'Délivré par les impôts, il prouve que la TVA est en règle. Inutile pour une remorque, un véhicule agricole ou forestier, ou avec une dispense des impôts.',
+    'Pour un véhicule venu de l’Union européenne. Délivré par les impôts, il prouve que la TVA est en règle. Inutile pour une remorque, un véhicule agricole ou forestier, ou avec une dispense des impôts.',
 };
 
 export const customsCertificate: RequiredDocument = {

@@ -145,6 +145,10 @@ export const sale: Procedure = {
       text: 'Le coupon de la carte grise ne permet pas de rouler hors de France. Il est conseillé de fournir à l’acheteur le certificat de conformité européen et un certificat d’exportation de la douane.',
       when: [{ buyer: ['abroad'] }],
     },
+    {
+      text: 'Simplimmat ne convient pas si l’acheteur vit à l’étranger. Choisissez une autre façon de déclarer la cession : il vous faudra le certificat de cession.',
+      when: [{ ...isFiledInApp, buyer: ['abroad'] }],
+    },
   ],
   forms: [{ ...transferForm, unless: [isFiledInApp] }, mandateForm],
   onlineOptions: [

@@ -129,13 +129,14 @@ export const usedRegistration: Procedure = {
     noCounterNotice,
     coOwnerAddressNotice,
     {
-      text: 'Avec des plaques AA-123-AA, vous pouvez aussi déclarer la cession avec le vendeur et demander la carte grise dans l’application Simplimmat, sans formulaire papier.',
+      text: 'Pour une voiture, une camionnette, un deux-roues, un tricycle ou un quadricycle immatriculé AA-123-AA, vous pouvez aussi déclarer la cession avec le vendeur et demander la carte grise dans l’application Simplimmat, sans formulaire papier.',
       unless: [isImported, isDelegated],
     },
     { ...foreignInspectionNotice, when: [isImported], unless: [isInspectionExempt] },
     {
       text: 'Le professionnel demande les originaux du justificatif de domicile et de la pièce d’identité de chaque titulaire.',
       when: [isFiledByProfessional],
+      unless: [isImported],
     },
   ],
   forms: [registrationForm, transferForm, mandateForm],

@@ -130,7 +130,7 @@ export const categoryCDeclaration: Procedure = {
     {
       title: 'Passez par un professionnel',
       detail:
-        'Achetez à un armurier, à un courtier agréé, ou à un particulier en présence d’un armurier.',
+        'Achetez chez un armurier ou un courtier agréé. Si le vendeur est un particulier, un armurier doit assister à la vente.',
       unless: [PURCHASE_FORBIDDEN],
     },
     {

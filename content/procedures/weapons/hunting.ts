@@ -133,7 +133,8 @@ export const huntingLicence: Procedure = {
     },
   ],
   officeServices: [],
-  omittedCases: 'Majeur sous tutelle, examen en Guyane.',
+  omittedCases:
+    'Majeur sous tutelle, examen en Guyane, validation annuelle, duplicata d’un permis perdu, volé ou abîmé.',
   source: {
     url: 'https://www.service-public.gouv.fr/particuliers/vosdroits/F2088',
     updatedOn: '2026-07-17',

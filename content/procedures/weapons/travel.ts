@@ -55,7 +55,7 @@ export const europeanFirearmsPass: Procedure = {
     {
       ...identityDocument,
       label: 'Copie de votre pièce d’identité',
-      detail: 'Carte d’identité, passeport ou titre de séjour en cours de validité',
+      detail: 'En cours de validité : carte d’identité, passeport ou titre de séjour',
       when: [PAPER_APPLICATION],
     },
     {
