@@ -23,14 +23,14 @@ function defineNumber(
 
 export const EUROPEAN_NUMBER = defineNumber(
   '112',
-  ['Numéro d’urgence européen', 'Toute urgence, 24 h sur 24'],
+  ['Numéro d’urgence européen', 'Toute urgence, 24 h sur 24'],
   ['European emergency number', 'Any emergency, 24 hours a day'],
 );
 
 export const PRIMARY_NUMBERS = [
   defineNumber(
     '15',
-    ['Samu', 'Urgence médicale, 24 h sur 24'],
+    ['Samu', 'Urgence médicale, 24 h sur 24'],
     ['Medical', 'Samu ambulance service, 24 hours a day'],
     { kind: 'medical' },
   ),
@@ -48,7 +48,7 @@ export const PRIMARY_NUMBERS = [
   ),
   defineNumber(
     '114',
-    ['Par SMS', 'Si vous n’entendez pas ou ne pouvez pas parler, 24 h sur 24'],
+    ['Par SMS', 'Si vous n’entendez pas ou ne pouvez pas parler, 24 h sur 24'],
     ['By SMS', 'If you cannot hear or cannot speak, 24 hours a day'],
     { channel: 'sms' },
   ),
@@ -57,28 +57,28 @@ export const PRIMARY_NUMBERS = [
 const HELPLINES = [
   defineNumber(
     '3919',
-    ['Violences faites aux femmes', 'Écoute 24 h sur 24. En cas d’urgence, appelez le 17'],
-    ['Violence against women', 'Support 24 hours a day. In an emergency, call 17'],
+    ['Violences faites aux femmes', 'Écoute 24 h sur 24, hors urgence'],
+    ['Violence against women', 'Non-urgent support, 24 hours a day'],
   ),
   defineNumber(
     '119',
-    ['Enfance en danger', 'Enfant victime ou menacé, 24 h sur 24'],
+    ['Enfance en danger', 'Enfant victime ou menacé, 24 h sur 24'],
     ['Child in danger', 'A child harmed or at risk, 24 hours a day'],
   ),
   defineNumber(
     '3114',
-    ['Prévention du suicide', 'Pour vous ou un proche, 24 h sur 24'],
+    ['Prévention du suicide', 'Pour vous ou un proche, 24 h sur 24'],
     ['Suicide prevention', 'For you or someone close, 24 hours a day'],
   ),
   defineNumber(
     '01 45 42 59 59',
-    ['Centres antipoison', 'Si la personne est inconsciente ou ne respire pas, appelez le 15'],
-    ['Poison centres', 'If the person is unconscious or not breathing, call 15'],
+    ['Centres antipoison', 'Personne inconsciente : appelez le 15'],
+    ['Poison centres', 'If unconscious, call 15'],
     { kind: 'poison' },
   ),
   defineNumber(
     '115',
-    ['Samu social', 'Personnes sans abri, 24 h sur 24'],
+    ['Samu social', 'Personnes sans abri, 24 h sur 24'],
     ['Emergency shelter', 'For homeless people, 24 hours a day'],
   ),
   defineNumber(
@@ -98,7 +98,7 @@ const HELPLINES = [
   ),
   defineNumber(
     '116 000',
-    ['Enfants disparus', 'Pour les familles, 24 h sur 24'],
+    ['Enfants disparus', 'Pour les familles, 24 h sur 24'],
     ['Missing children', 'For families, 24 hours a day'],
   ),
   defineNumber(
@@ -111,7 +111,7 @@ const HELPLINES = [
 const SPECIALISED_RESCUE_NUMBERS = [
   defineNumber(
     '3117',
-    ['Agression dans les transports', 'Victime ou témoin, 24 h sur 24. Par SMS : 31177'],
+    ['Agression dans les transports', 'Victime ou témoin, 24 h sur 24. Par SMS : 31177'],
     ['Assault on public transport', 'Victim or witness, 24 hours a day. By SMS: 31177'],
   ),
   defineNumber(

@@ -37,7 +37,12 @@ function readTable(text: string): { columns: string[]; rows: Row[] } {
       relax_column_count: true,
       skip_records_with_empty_values: true,
       on_record(record, { lines: lineNumber }) {
-        const cells = record.map((cell) => cell.normalize().replace(/\s+/g, ' ').trim());
+        const cells = record.map((cell) =>
+          cell
+            .normalize()
+            .replace(/[\s\p{Cc}]+/gu, ' ')
+            .trim(),
+        );
         rows.push({ lineNumber, cells });
         return null;
       },

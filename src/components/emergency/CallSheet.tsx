@@ -1,4 +1,8 @@
-import type { NationalNumber } from '@parvis/content/emergency/national-numbers';
+import {
+  EUROPEAN_NUMBER,
+  PRIMARY_NUMBERS,
+  type NationalNumber,
+} from '@parvis/content/emergency/national-numbers';
 import { hasCoordinates } from '@parvis/contract/distance';
 import { NATIONAL_PHONES } from '@parvis/contract/emergency/constants';
 import type { EmergencyContact } from '@parvis/contract/emergency/schema';
@@ -34,14 +38,21 @@ interface ActionProps {
   onDial: (line: Line) => void;
 }
 
-function CallButton({
-  phone,
-  variant = 'danger',
-  onDial,
-}: ActionProps & { phone: string; variant?: 'danger' | 'primary' }): ReactElement {
+/** Red is kept for the emergency numbers. */
+function CallButton({ phone, onDial }: ActionProps & { phone: string }): ReactElement {
   const { confirm } = useStrings(emergencyStrings).call;
+  const isEmergency = [EUROPEAN_NUMBER, ...PRIMARY_NUMBERS].some(
+    (number) => number.phone === phone,
+  );
   const onPress = (): void => onDial({ phone, channel: 'voice' });
-  return <Button variant={variant} icon="call" label={confirm(phone)} onPress={onPress} />;
+  return (
+    <Button
+      variant={isEmergency ? 'danger' : 'primary'}
+      icon="call"
+      label={confirm(phone)}
+      onPress={onPress}
+    />
+  );
 }
 
 function NationalActions({
@@ -79,7 +90,7 @@ function CentreActions({
       {centre.hasPublicLine ? (
         <>
           <Notice icon="info-outline" text={strings.mayBeUnanswered(emergencyPhone)} />
-          <CallButton phone={centre.phone} variant="primary" onDial={onDial} />
+          <CallButton phone={centre.phone} onDial={onDial} />
           <CallButton phone={emergencyPhone} onDial={onDial} />
         </>
       ) : (

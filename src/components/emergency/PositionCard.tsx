@@ -15,6 +15,8 @@ interface PositionCardProps {
 export function PositionCard({ position, onRefresh }: PositionCardProps): ReactElement {
   const language = useLanguage();
   const strings = useStrings(emergencyStrings).position;
+  const { accuracyMeters } = position;
+  const accuracy = accuracyMeters === null ? null : formatDistance(accuracyMeters / 1000, language);
   return (
     <ListGroup>
       <ListRow
@@ -28,11 +30,9 @@ export function PositionCard({ position, onRefresh }: PositionCardProps): ReactE
         <AppText variant="section" tone="violet">
           {formatCoordinates(position, language).join(' · ')}
         </AppText>
-        {position.accuracyMeters !== null && (
-          <AppText variant="detail" color="textMuted">
-            {strings.accuracy(formatDistance(position.accuracyMeters / 1000, language))}
-          </AppText>
-        )}
+        <AppText variant="detail" color="textMuted">
+          {accuracy ? `${strings.purpose} · ${strings.accuracy(accuracy)}` : strings.purpose}
+        </AppText>
       </ListRow>
     </ListGroup>
   );

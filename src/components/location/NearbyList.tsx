@@ -33,6 +33,7 @@ interface NearbyListProps<Item> {
   query: UseQueryResult<Item[]>;
   /** Must be stable. A filter that matches no item is not offered. */
   filters: ListFilter<Item>[];
+  /** Selected and listed first, so that it is visible without scrolling. */
   initialFilter?: string;
   /** Must be stable. */
   getSearchText: (item: Item) => string;
@@ -66,8 +67,14 @@ export function NearbyList<Item extends Partial<Coordinates> & { id: string }>({
   const [filterValue, setFilterValue] = useState(initialFilter);
   const items: Item[] = query.data ?? NO_ITEMS;
   const usedFilters = useMemo(
-    () => filters.filter(({ matches }) => items.some(matches)),
-    [filters, items],
+    () =>
+      filters
+        .filter(({ matches }) => items.some(matches))
+        .sort(
+          (first, second) =>
+            Number(second.value === initialFilter) - Number(first.value === initialFilter),
+        ),
+    [filters, items, initialFilter],
   );
   const filter = usedFilters.find(({ value }) => value === filterValue);
   const foundItems = useTextFilter(items, getSearchText, searchText);

@@ -18,7 +18,8 @@ export const emergencyStrings = defineDictionary(
     },
     viaNationalNumber: (phone: string) => `Appel par le ${phone}`,
     position: {
-      title: 'Votre position, à dire aux secours',
+      title: 'Votre position',
+      purpose: 'À dire aux secours',
       refreshHint: 'Actualise la position',
       accuracy: (distance: string) => `à ${distance} près`,
     },
@@ -54,7 +55,7 @@ export const emergencyStrings = defineDictionary(
         useful: 'Autres',
       },
       emptyTitle: 'Aucun centre publié',
-      emptyText: 'En cas d’urgence, le 112 répond 24 h sur 24.',
+      emptyText: 'En cas d’urgence, le 112 répond 24 h sur 24.',
       noMatchTitle: 'Aucun centre trouvé',
       noMatchText: 'Essayez une commune voisine. En cas d’urgence, appelez le 112.',
     },
@@ -72,7 +73,8 @@ export const emergencyStrings = defineDictionary(
     groups: { helplines: 'Useful numbers', rescue: 'Specialised rescue', information: 'Advice' },
     viaNationalNumber: (phone) => `Reached through ${phone}`,
     position: {
-      title: 'Your position, to read aloud',
+      title: 'Your position',
+      purpose: 'To read aloud',
       refreshHint: 'Refreshes the position',
       accuracy: (distance) => `within ${distance}`,
     },

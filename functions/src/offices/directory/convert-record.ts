@@ -53,7 +53,7 @@ function formatAccessibility({ accessibilite, note_accessibilite }: Address): st
 }
 
 function formatHoursNote(record: DirectoryRecord): string | null {
-  const rangeNotes = record.plage_ouverture
+  const rangeNotes = (record.plage_ouverture ?? [])
     .filter(({ commentaire }) => commentaire)
     .map(({ nom_jour_debut, nom_jour_fin, commentaire }) => {
       return `${joinTexts([nom_jour_debut, nom_jour_fin], ' – ')}\u00A0: ${commentaire}`;
@@ -63,6 +63,10 @@ function formatHoursNote(record: DirectoryRecord): string | null {
 
 /** One unreadable range makes the whole week unknown: a missing day would read as closed. */
 function convertHours(record: DirectoryRecord, warnings: string[]): OpeningPeriod[] {
+  if (!record.plage_ouverture) {
+    warnings.push('hours left unknown: invalid plage_ouverture');
+    return [];
+  }
   const ranges = record.plage_ouverture.map((range): WeekdayRange => {
     const timePairs: WeekdayRange['times'] = [
       [range.valeur_heure_debut_1, range.valeur_heure_fin_1],
@@ -83,6 +87,10 @@ function convertHours(record: DirectoryRecord, warnings: string[]): OpeningPerio
 }
 
 function convertPhone({ telephone }: DirectoryRecord, warnings: string[]): string | null {
+  if (!telephone) {
+    warnings.push('phone left unknown: invalid telephone');
+    return null;
+  }
   const phone = telephone.map(({ valeur }) => normalizePhone(valeur)).find(Boolean) ?? null;
   const sourcePhone = telephone[0]?.valeur;
   if (!phone && sourcePhone) warnings.push(`phone left unknown: "${sourcePhone}" is not a number`);
@@ -112,7 +120,9 @@ export function convertRecord(input: unknown, departmentCode: string): Conversio
   if (!address) return { skipReason: 'no address with coordinates' };
 
   const warnings: string[] = [];
-  const websiteUrls = record.site_internet.map(({ valeur }) => webUrlSchema.safeParse(valeur).data);
+  const websiteUrls = record.site_internet?.map(
+    ({ valeur }) => webUrlSchema.safeParse(valeur).data,
+  );
   const entry: DirectoryEntry = {
     id: record.id,
     name: record.nom,
@@ -124,7 +134,7 @@ export function convertRecord(input: unknown, departmentCode: string): Conversio
     hoursNote: formatHoursNote(record),
     accessibility: formatAccessibility(address),
     phone: convertPhone(record, warnings),
-    websiteUrl: websiteUrls.find(Boolean) ?? null,
+    websiteUrl: websiteUrls?.find(Boolean) ?? null,
   };
   return { entry, warnings };
 }

@@ -13,7 +13,7 @@ const MAX_RECORD_COUNT = 10_000;
 const MAX_BYTE_COUNT = 50_000_000;
 
 const pageSchema = z.union([
-  z.object({ total_count: z.int().optional(), results: z.array(z.unknown()) }),
+  z.object({ total_count: z.coerce.number().int().nullish(), results: z.array(z.unknown()) }),
   z.array(z.unknown()).transform((results) => ({ total_count: undefined, results })),
 ]);
 
@@ -32,7 +32,8 @@ async function readPage(source: string): Promise<DirectoryRecords> {
     throw new Error(`Cannot read ${name} as JSON: ${(error as Error).message}`, { cause: error });
   }
   const page = pageSchema.safeParse(json).data;
-  if (!page) throw new Error(`${name} has no "results" array, as the directory API returns`);
+  if (!page)
+    throw new Error(`${name} is not of the form {"total_count": number, "results": [records]}`);
   return { records: page.results, totalCount: page.total_count ?? page.results.length };
 }
 

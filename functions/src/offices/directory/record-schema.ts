@@ -24,6 +24,11 @@ function createListSchema<Item>(itemSchema: ZodType<Item>): ZodType<Item[]> {
   }, z.array(itemSchema));
 }
 
+/** A malformed list reads as null, for a detail that an office can do without. */
+function createLenientListSchema<Item>(itemSchema: ZodType<Item>): ZodType<Item[] | null> {
+  return createListSchema(itemSchema).nullable().catch(null);
+}
+
 /** The fields that are requested and kept. The staff field, `affectation_personne`, is neither. */
 export const directoryRecordSchema = z.object({
   id: officeIdSchema,
@@ -51,7 +56,7 @@ export const directoryRecordSchema = z.object({
       note_accessibilite: optionalTextSchema,
     }),
   ),
-  plage_ouverture: createListSchema(
+  plage_ouverture: createLenientListSchema(
     z.object({
       nom_jour_debut: optionalTextSchema,
       nom_jour_fin: optionalTextSchema,
@@ -62,8 +67,8 @@ export const directoryRecordSchema = z.object({
       commentaire: optionalTextSchema,
     }),
   ),
-  telephone: createListSchema(z.object({ valeur: optionalTextSchema })),
-  site_internet: createListSchema(z.object({ valeur: optionalTextSchema })),
+  telephone: createLenientListSchema(z.object({ valeur: optionalTextSchema })),
+  site_internet: createLenientListSchema(z.object({ valeur: optionalTextSchema })),
 });
 
 export type DirectoryRecord = z.infer<typeof directoryRecordSchema>;
