@@ -10,7 +10,7 @@ import { createDevAlertServices } from './stand-ins/device/alerts';
 /** `npm run dev -- --lan` sets this to the computer's network address. */
 const host = process.env.EXPO_PUBLIC_DEV_HOST ?? LOOPBACK_HOST;
 
-function createPlatformServices(): AppServices {
+function createPlatformServices(): Omit<AppServices, 'pushChannel'> {
   const addresses = getEmulatorAddresses(host);
   if (Platform.OS === 'web') {
     const preview: typeof import('./stand-ins/preview/create-preview-services') = require('./stand-ins/preview/create-preview-services');

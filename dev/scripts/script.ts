@@ -11,6 +11,7 @@ export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
 };
 
 const cleanupTasks: (() => Promise<unknown>)[] = [];

@@ -1,5 +1,6 @@
 import type { SqlConnection, SqlDriver, SqlValue } from '../services/device/sql-driver';
 import { SessionClosedError } from '../utils/report-error';
+import { createTaskQueue } from '../utils/task-queue';
 import { MIGRATIONS } from './migrations';
 
 /** What a repository needs: the database, or one of its transactions. */
@@ -47,14 +48,11 @@ export async function openDatabase(driver: SqlDriver, migrations = MIGRATIONS): 
     throw error;
   }
 
-  let lastTask: Promise<unknown> = Promise.resolve();
+  const runExclusive = createTaskQueue();
   let isClosed = false;
 
   function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    if (isClosed) return Promise.reject(new SessionClosedError());
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
-    return result;
+    return isClosed ? Promise.reject(new SessionClosedError()) : runExclusive(task);
   }
 
   return {

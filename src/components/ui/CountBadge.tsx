@@ -10,7 +10,7 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null;
   return (
     <View style={styles.badge} aria-hidden>
-      <AppText allowFontScaling={false} style={[typography.chip, { color: alertColors.red.text }]}>
+      <AppText allowFontScaling={false} style={{ ...typography.chip, color: alertColors.red.text }}>
         {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
       </AppText>
     </View>

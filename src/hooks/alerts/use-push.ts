@@ -57,14 +57,13 @@ export function usePushListeners(): void {
   const { pushChannel } = session.services;
 
   useEffect(
-    () =>
-      pushChannel?.onMessage((message) => void receivePush(session, message).catch(reportError)),
+    () => pushChannel.onMessage((message) => void receivePush(session, message).catch(reportError)),
     [pushChannel, session],
   );
 
   useEffect(() => {
     let lastToken = session.settingsStore.getState().pushToken;
-    return pushChannel?.onToken((token) => {
+    return pushChannel.onToken((token) => {
       // Each sync asks for the token, which emits it again: only a change may start another.
       if (token === lastToken) return;
       lastToken = token;

@@ -9,6 +9,7 @@ import {
   savePushConfirmation,
   type PushConfirmation,
 } from '../../storage/alerts/push-confirmation';
+import { createTaskQueue, type TaskQueue } from '../../utils/task-queue';
 import type { Session } from '../session';
 import { deletePushRegistration } from './unregister-push';
 
@@ -16,7 +17,7 @@ const RENEWAL_INTERVAL_MS = DAY_MS;
 
 export type PushStatus = 'active' | 'no_permission' | 'no_category' | 'no_token' | 'no_gateway';
 
-const lastSyncBySession = new WeakMap<Session, Promise<unknown>>();
+const queueBySession = new WeakMap<Session, TaskQueue>();
 
 /** The `pushToken` setting is not null while the server may hold a registration. */
 async function removeRegistration({ api, database, settingsStore }: Session): Promise<void> {
@@ -71,7 +72,7 @@ async function reconcileRegistration(session: Session): Promise<PushStatus> {
     return isAllowed ? 'no_category' : 'no_permission';
   }
 
-  const device = await pushChannel?.register().catch(() => undefined);
+  const device = await pushChannel.register().catch(() => undefined);
   if (!device) return 'no_token';
   const confirmation = await confirmRegistration(session, {
     ...device,
@@ -86,9 +87,7 @@ async function reconcileRegistration(session: Session): Promise<PushStatus> {
  * server is unreachable. Calls run one at a time, so that an older request never lands last.
  */
 export function syncPushRegistration(session: Session): Promise<PushStatus> {
-  const runSync = (): Promise<PushStatus> => reconcileRegistration(session);
-  const lastSync = lastSyncBySession.get(session) ?? Promise.resolve();
-  const sync = lastSync.then(runSync, runSync);
-  lastSyncBySession.set(session, sync);
-  return sync;
+  const enqueueTask = queueBySession.get(session) ?? createTaskQueue();
+  queueBySession.set(session, enqueueTask);
+  return enqueueTask(() => reconcileRegistration(session));
 }

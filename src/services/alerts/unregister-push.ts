@@ -20,6 +20,6 @@ export async function unregisterPush({ api, services }: Session): Promise<void> 
   const { pushChannel } = services;
   await Promise.allSettled([
     deletePushRegistration(api, UNREGISTER_TIMEOUT_MS),
-    pushChannel && runWithTimeout(pushChannel.unregister(), UNREGISTER_TIMEOUT_MS),
+    runWithTimeout(pushChannel.unregister(), UNREGISTER_TIMEOUT_MS),
   ]);
 }

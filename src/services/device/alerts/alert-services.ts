@@ -1,8 +1,7 @@
 import { devicePushChannel, type PushChannel } from './push-channel';
 
 export interface AlertServices {
-  /** Without a channel, the phone is treated as unable to receive pushes. */
-  pushChannel?: PushChannel;
+  pushChannel: PushChannel;
 }
 
 export function createDeviceAlertServices(): AlertServices {
