@@ -1,7 +1,7 @@
 import type { NewsItem } from '@parvis/contract/news/schema';
 import moment from 'moment';
 
-export type NewsPeriod = 'today' | 'week' | 'month' | 'earlier';
+type NewsPeriod = 'today' | 'week' | 'month' | 'earlier';
 
 export type NewsRow =
   | { type: 'lead' | 'article'; key: string; article: NewsItem }

@@ -10,12 +10,9 @@ import { newsStrings } from '../../constants/i18n/news';
 import { sizes, spacing } from '../../constants/theme';
 import { useDepartment } from '../../hooks/departments/use-departments';
 import { useNewsChannel } from '../../hooks/news/use-news-channel';
-import { useTextWidth } from '../../hooks/use-layout';
+import { useIsCompact } from '../../hooks/use-layout';
 import { useStrings } from '../../hooks/use-strings';
 import type { ScreenProps } from '../../navigation/routes';
-
-/** In a narrower window, « Campagnes nationales » would wrap in its segment. */
-const MIN_FULL_LABEL_WIDTH = 384;
 
 function focusInput(input: TextInput | null): void {
   input?.focus();
@@ -26,7 +23,7 @@ export function NewsScreen({ route, navigation }: ScreenProps<'News'>): ReactEle
   const scope: NewsScope = route.params?.scope === 'department' ? 'department' : 'national';
   const department = useDepartment();
   const channel = useNewsChannel(scope);
-  const isNarrow = useTextWidth() < MIN_FULL_LABEL_WIDTH;
+  const isCompact = useIsCompact();
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
   const deferredSearchText = useDeferredValue(searchText ?? '');
@@ -50,7 +47,7 @@ export function NewsScreen({ route, navigation }: ScreenProps<'News'>): ReactEle
         <SegmentedControl
           options={[
             { value: 'department', label: department.name },
-            { value: 'national', label: isNarrow ? strings.campaignsShort : strings.campaigns },
+            { value: 'national', label: isCompact ? strings.campaignsShort : strings.campaigns },
           ]}
           value={scope}
           onChange={(value) => navigation.setParams({ scope: value })}
