@@ -98,7 +98,7 @@ const minorDocuments: RequiredDocument[] = [
   {
     id: 'alternating-residence-proof',
     label: 'Preuve de la résidence alternée',
-    detail: 'Copie de la décision du juge, convention de divorce ou convention parentale',
+    detail: 'Le jugement, ou la convention signée par les parents (divorce ou autre), en copie',
     when: [{ custody: ['alternating_two_addresses'] }],
   },
   {

@@ -35,7 +35,7 @@ const frenchBirthCertificate: RequiredDocument = {
 const foreignBirthCertificate: RequiredDocument = {
   ...frenchBirthCertificate,
   detail:
-    'De moins de 3 mois, en copie intégrale ou extrait avec filiation. Inutile si l’état civil du lieu de naissance est dématérialisé',
+    'De moins de 3 mois, en copie intégrale ou extrait avec filiation. Inutile si le lieu de naissance transmet ses actes par voie électronique',
   url: FOREIGN_BIRTH_CERTIFICATE_URL,
   when: [{ birthplace: ['abroad'] }],
 };
