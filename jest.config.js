@@ -4,17 +4,8 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 const dynamicImportPlugin = '@babel/plugin-transform-dynamic-import';
 
-/** Packages that ship only ES modules, or untranspiled React Native source. */
-const TRANSPILED_PACKAGES = [
-  '(jest-)?react-native.*',
-  '@react-native.*',
-  '@react-navigation',
-  'standard-navigation',
-  'expo.*',
-  '@expo.*',
-  '@gorhom',
-  '@shopify',
-  '@?firebase',
+/** Packages that ship only ES modules. */
+const SERVER_PACKAGES = [
   'openid-client',
   'oauth4webapi',
   'jose',
@@ -22,13 +13,27 @@ const TRANSPILED_PACKAGES = [
   'entities',
   'dom(handler|utils|elementtype|-serializer)',
   'encoding-sniffer',
+  '@exodus',
   'feedsmith',
 ];
 
-const sharedOptions = {
-  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/functions/dist/'],
-  transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')})/)`],
-};
+/** Packages whose React Native build is untranspiled. */
+const APP_PACKAGES = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  'standard-navigation',
+  '@?expo.*',
+  '@gorhom',
+  '@shopify',
+  '@?firebase',
+];
+
+const modulePathIgnorePatterns = ['<rootDir>/build/', '<rootDir>/functions/dist/'];
+
+function createIgnorePatterns(transpiledPackages) {
+  return [`/node_modules/(?!(${transpiledPackages.join('|')})/)`];
+}
 
 function createTestMatch(directories) {
   return directories.map((name) => `<rootDir>/tests/${name}/**/*.test.ts?(x)`);
@@ -36,12 +41,10 @@ function createTestMatch(directories) {
 
 function createNodeProject(displayName, directories) {
   return {
-    ...sharedOptions,
+    modulePathIgnorePatterns,
     displayName,
     testMatch: createTestMatch(directories),
-    transformIgnorePatterns: [
-      `/node_modules/(?!(${TRANSPILED_PACKAGES.filter((name) => !name.includes('firebase')).join('|')})/)`,
-    ],
+    transformIgnorePatterns: createIgnorePatterns(SERVER_PACKAGES),
     transform: {
       '\\.m?[jt]sx?$': [
         'babel-jest',
@@ -68,7 +71,8 @@ function createAppProject(displayName, platform, directories) {
   };
   return {
     ...presetOptions,
-    ...sharedOptions,
+    modulePathIgnorePatterns,
+    transformIgnorePatterns: createIgnorePatterns([...APP_PACKAGES, ...SERVER_PACKAGES]),
     displayName,
     testMatch: createTestMatch(directories),
     resolver: 'react-native-worklets/jest/resolver.js',

@@ -11,6 +11,11 @@ async function runMain(): Promise<void> {
   await runOperatorCommand({ ...createServerContext(), printLine: console.log }, args);
 }
 
+// A closed pipe, as in `operator … | head`, must not interrupt a command that is writing.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 runMain().catch((error: Error) => {
   if (!(error instanceof CommanderError)) console.error(`error: ${error.message}`);
   process.exitCode = error instanceof CommanderError ? error.exitCode : 1;
