@@ -1,7 +1,6 @@
 import type { FormDefinition } from '@parvis/contract/forms/definition';
 import {
-  createAddressFields,
-  createCountryField,
+  createInternationalAddressFields,
   createPartyFields,
   createSignatureSection,
   listNameFieldIds,
@@ -28,7 +27,7 @@ export const registrationMandate: FormDefinition = {
     {
       id: 'principalAddress',
       title: 'Son adresse',
-      fields: [...createAddressFields('principal'), createCountryField('principal')],
+      fields: createInternationalAddressFields('principal'),
     },
     {
       id: 'agent',

@@ -1,10 +1,9 @@
 import type { FormDefinition } from '@parvis/contract/forms/definition';
 import {
-  createAddressFields,
   createBirthCountryField,
   createBirthFields,
   createContactFields,
-  createCountryField,
+  createInternationalAddressFields,
   createNameFields,
   signatureDateField,
 } from './person-fields';
@@ -77,11 +76,7 @@ export const minorExitAuthorisation: FormDefinition = {
     {
       id: 'parentAddress',
       title: 'Ses coordonnées',
-      fields: [
-        ...createAddressFields('parent'),
-        createCountryField('parent'),
-        ...createContactFields('parent'),
-      ],
+      fields: [...createInternationalAddressFields('parent'), ...createContactFields('parent')],
     },
     {
       id: 'document',

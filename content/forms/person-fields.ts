@@ -111,9 +111,21 @@ export function createAddressDetailFields(prefix: string): TextFormField[] {
   ];
 }
 
-export function createCountryField(prefix: string): TextFormField {
-  const id = `${prefix}_country`;
-  return { id, type: 'name', label: 'Pays', autofill: 'country', defaultValue: 'France' };
+/** For a form that has a line for the country. */
+export function createInternationalAddressFields(prefix: string): TextFormField[] {
+  const countryFieldId = `${prefix}_country`;
+  return [
+    {
+      id: countryFieldId,
+      type: 'name',
+      label: 'Pays',
+      autofill: 'country',
+      defaultValue: 'France',
+    },
+    ...createAddressFields(prefix).map((field) =>
+      field.type === 'postcode' ? { ...field, countryFieldId } : field,
+    ),
+  ];
 }
 
 export function createContactFields(prefix: string): TextFormField[] {

@@ -53,6 +53,8 @@ export interface TextFormField extends BaseField {
   autofill?: Autofill;
   /** `yearFromSignature` counts from the field `signature_date`, or from today if it is empty. */
   dateRange?: 'past' | 'minorBirth' | 'yearFromSignature';
+  /** For a `postcode`, which has no fixed format when this field names another country. */
+  countryFieldId?: string;
 }
 
 export interface ChoiceFormField extends BaseField {
@@ -116,8 +118,8 @@ export interface BoxesPlacement extends BasePlacement {
   kind: 'boxes';
   /** From left to right on one line. */
   areas: [BoxGroup, ...BoxGroup[]];
-  /** The number of leading characters that the blank form already prints. */
-  preprintedCount?: number;
+  /** The start of every value, which the blank form already prints before the boxes. */
+  preprintedText?: string;
 }
 
 export interface MarkPlacement extends BasePlacement {

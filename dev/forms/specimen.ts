@@ -2,13 +2,27 @@ import {
   formatFormReference,
   type FormDefinition,
   type Placement,
+  type Rectangle,
 } from '@parvis/contract/forms/definition';
-import { degrees, PageSizes, PDFDocument, rgb, StandardFonts, type PDFPage } from 'pdf-lib';
+import {
+  degrees,
+  PageSizes,
+  PDFDocument,
+  rgb,
+  StandardFonts,
+  type PDFFont,
+  type PDFPage,
+} from 'pdf-lib';
 
 type SpecimenForm = Pick<FormDefinition, 'code' | 'version' | 'title'>;
 
 const LINE_COLOR = rgb(0.45, 0.5, 0.65);
-const LABEL_SIZE = 4.5;
+const LABEL_COLOR = rgb(0.13, 0.24, 0.59);
+const LABEL_SIZE = 7;
+const SMALL_LABEL_SIZE = 5;
+const LABEL_GAP = 3;
+const PAGE_MARGIN = 20;
+const INVISIBLE_WIDGET = { borderWidth: 0, borderColor: undefined, backgroundColor: undefined };
 const STREET_PART_LABELS = { number: 'N°', extension: 'bis, ter', type: 'Type', name: 'Voie' };
 
 function drawHeading(page: PDFPage, form: SpecimenForm): void {
@@ -37,7 +51,11 @@ function getLabel(definition: FormDefinition, placement: Placement): string {
   return field?.label ?? '';
 }
 
-function drawPlacement(page: PDFPage, placement: Placement, label: string): void {
+function drawAreas(page: PDFPage, placement: Placement): void {
+  if (placement.kind === 'boxes' && placement.preprintedText) {
+    const [x, y] = placement.areas[0].rectangle;
+    page.drawText(placement.preprintedText, { x: x - 14, y: y + 2, size: 9 });
+  }
   for (const area of placement.areas) {
     const [x, y, totalWidth, height] = area.rectangle;
     const boxCount = 'boxCount' in area ? area.boxCount : 1;
@@ -47,9 +65,38 @@ function drawPlacement(page: PDFPage, placement: Placement, label: string): void
       page.drawRectangle({ x: x + index * width, y, width, height, ...border });
     }
   }
-  const [x, y, width] = placement.areas[0].rectangle;
-  const position = placement.kind === 'mark' ? { x: x + width + 2, y: y + 2 } : { x, y: y - 4.5 };
-  page.drawText(label, { ...position, size: LABEL_SIZE, color: LINE_COLOR });
+}
+
+function overlaps([x, y, width, height]: Rectangle, other: Rectangle): boolean {
+  const [otherX, otherY, otherWidth, otherHeight] = other;
+  const overlapsInX = x < otherX + otherWidth && otherX < x + width;
+  return overlapsInX && y < otherY + otherHeight && otherY < y + height;
+}
+
+/** Labels each area on a side that is free, or else in small print underneath. */
+function drawLabels(
+  page: PDFPage,
+  font: PDFFont,
+  definition: FormDefinition,
+  placements: Placement[],
+): void {
+  const occupiedRectangles = placements.flatMap(({ areas }) => areas.map((area) => area.rectangle));
+  for (const placement of placements) {
+    const label = getLabel(definition, placement);
+    const [x, y, width, height] = placement.areas[0].rectangle;
+    const labelWidth = font.widthOfTextAtSize(label, LABEL_SIZE);
+    const sides = [x - LABEL_GAP - labelWidth, x + width + LABEL_GAP];
+    const isTickBox = width === height;
+    const freeRectangle = (isTickBox ? sides.reverse() : sides.slice(0, 1))
+      .filter((left) => left > PAGE_MARGIN && left + labelWidth < page.getWidth() - PAGE_MARGIN)
+      .map((left): Rectangle => [left, y + 1, labelWidth, LABEL_SIZE])
+      .find((rectangle) => !occupiedRectangles.some((other) => overlaps(rectangle, other)));
+    if (freeRectangle) occupiedRectangles.push(freeRectangle);
+    const position = freeRectangle
+      ? { x: freeRectangle[0], y: y + 2, size: LABEL_SIZE }
+      : { x, y: y - SMALL_LABEL_SIZE, size: SMALL_LABEL_SIZE };
+    page.drawText(label, { ...position, color: LABEL_COLOR });
+  }
 }
 
 function addPdfFields(document: PDFDocument, page: PDFPage, placement: Placement): void {
@@ -60,7 +107,7 @@ function addPdfFields(document: PDFDocument, page: PDFPage, placement: Placement
       ? form.getTextField(pdfField)
       : form.createTextField(pdfField);
     const [x, y, width, height] = rectangle;
-    field.addToPage(page, { x, y, width, height, borderWidth: 0, backgroundColor: undefined });
+    field.addToPage(page, { x, y, width, height, ...INVISIBLE_WIDGET });
   }
 }
 
@@ -76,11 +123,13 @@ export async function createSpecimen(
     const page = document.addPage(PageSizes.A4);
     page.setFont(font);
     drawHeading(page, form);
+    if (!definition) continue;
+    const placements = definition.placements.filter((item) => item.pageIndex === pageIndex);
+    for (const placement of placements) {
+      drawAreas(page, placement);
+      addPdfFields(document, page, placement);
+    }
+    drawLabels(page, font, definition, placements);
   }
-  definition?.placements.forEach((placement) => {
-    const page = document.getPage(placement.pageIndex);
-    drawPlacement(page, placement, getLabel(definition, placement));
-    addPdfFields(document, page, placement);
-  });
   return document.save();
 }

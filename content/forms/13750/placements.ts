@@ -158,7 +158,7 @@ export const placements: Placement[] = [
   ...vehiclePlacements,
   ...holderPlacements,
   ...rentalPlacements,
-  placeText('signature_city', [54.5, 119, 46.5, 16]),
+  placeText('signature_city', [54.5, 119, 46.5, 14]),
   placeText('signature_date', [115, 118.5, 46, 12]),
   ...placeCheckbox('refusesMarketing', [163.9, 55.8, 6.2, 6.2]),
 ];

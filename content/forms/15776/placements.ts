@@ -32,7 +32,7 @@ const vehiclePlacements: Placement[] = [
     former: [35.7, 640.5, 7.6, 7.6],
     missing: [337.7, 643.7, 7.6, 7.6],
   }),
-  { ...placeBoxes('vehicle_formulaNumber', 9, [170.4, 642.3, 127.8, 12]), preprintedCount: 2 },
+  { ...placeBoxes('vehicle_formulaNumber', 9, [170.4, 642.3, 127.8, 12]), preprintedText: '20' },
   placeDate(
     'vehicle_certificateDate',
     [222.6, 620.6, 22.7, 12],

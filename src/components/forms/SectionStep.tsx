@@ -30,7 +30,10 @@ export function SectionStep({ editor, section }: SectionStepProps): ReactElement
   function scrollToFirstError(errors: FieldErrors<FormValues>): void {
     const invalidField = fields.find(({ id }) => id in errors);
     const fieldOffset = fieldOffsetsRef.current.get(invalidField?.id ?? '') ?? 0;
-    scrollRef.current?.scrollTo({ y: cardOffsetRef.current + fieldOffset - spacing.lg });
+    scrollRef.current?.scrollTo({
+      y: cardOffsetRef.current + fieldOffset - spacing.lg,
+      animated: false,
+    });
   }
 
   function openNextStep(): void {

@@ -34,11 +34,12 @@ const IOS_CONTENT_TYPES: Partial<Record<Autofill, TextInputProps['textContentTyp
 };
 
 /** The keyboard, capitalisation and autofill that suit `field`. */
-export function getInputProps({ type, autofill }: TextFormField): TextInputProps {
+export function getInputProps({ type, autofill, countryFieldId }: TextFormField): TextInputProps {
   return {
     autoCorrect: false,
     autoComplete: autofill ?? 'off',
     textContentType: autofill && IOS_CONTENT_TYPES[autofill],
-    ...PROPS_BY_TYPE[type],
+    // A foreign postcode may have letters.
+    ...(countryFieldId ? CODE_PROPS : PROPS_BY_TYPE[type]),
   };
 }

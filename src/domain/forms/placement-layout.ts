@@ -13,8 +13,10 @@ export function layOutPlacement(
   switch (placement.kind) {
     case 'mark':
       return value === placement.value ? [layOutMark(rectangle, measureText)] : [];
-    case 'boxes':
-      return layOutBoxes(value.slice(placement.preprintedCount), placement.areas, measureText);
+    case 'boxes': {
+      const text = value.slice(placement.preprintedText?.length);
+      return layOutBoxes(text, placement.areas, measureText);
+    }
     case 'text': {
       const text = placement.streetPart ? splitStreet(value)[placement.streetPart] : value;
       return text ? layOutText(text, rectangle, placement.lineCount ?? 1, measureText) : [];

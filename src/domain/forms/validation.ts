@@ -28,6 +28,11 @@ function rejectValue(problem: FieldProblem): ParsedField {
   return { value: '', problem };
 }
 
+function isForeignPostcode({ countryFieldId }: TextFormField, values: FormValues): boolean {
+  const country = cleanText(values[countryFieldId ?? ''] ?? '').toLowerCase();
+  return country !== '' && country !== 'france';
+}
+
 function parseText(field: TextFormField, values: FormValues, now: Date): ParsedField {
   const { type, maxLength = DEFAULT_MAX_LENGTH } = field;
   const text = cleanText(getFieldValue(field, values));
@@ -35,7 +40,7 @@ function parseText(field: TextFormField, values: FormValues, now: Date): ParsedF
   const character = findUnprintableCharacter(text);
   if (character) return rejectValue({ code: 'unprintable', character });
   if (text.length > maxLength) return rejectValue({ code: 'tooLong', maxLength });
-  if (!isFormattedType(type)) return { value: text };
+  if (!isFormattedType(type) || isForeignPostcode(field, values)) return { value: text };
 
   const value = normalizeFormat(type, text);
   if (value === null) return rejectValue({ code: type });

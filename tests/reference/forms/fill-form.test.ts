@@ -26,7 +26,7 @@ function getExpectedText(placement, values) {
     return value === placement.value ? 'X' : undefined;
   }
   if (placement.streetPart) return splitStreet(value)[placement.streetPart];
-  return value.slice(placement.preprintedCount);
+  return value.slice(placement.preprintedText?.length);
 }
 
 function readPlacementText(words, { pageIndex, areas }) {

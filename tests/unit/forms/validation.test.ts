@@ -75,6 +75,17 @@ describe('field values', () => {
     expect(parseText('text', 'abcd', { maxLength: 3 }).problem.code).toBe('tooLong');
   });
 
+  test('a postcode abroad has no fixed format', () => {
+    const parsed = parseText(
+      'postcode',
+      '1204',
+      { countryFieldId: 'country' },
+      { country: 'Suisse' },
+    );
+
+    expect(parsed).toEqual({ value: '1204' });
+  });
+
   test('spaces do not fill a required field', () => {
     expect(parseText('name', '   ').problem.code).toBe('required');
   });
