@@ -4,7 +4,7 @@ import { runWithTimeout } from '../utils/timeout';
 import { usePermission } from './use-permission';
 import { useServices } from './use-session';
 
-export const POSITION_TIMEOUT_MS = 12_000;
+const POSITION_TIMEOUT_MS = 12_000;
 const POSITION_MAX_AGE_MS = 60_000;
 
 export interface PositionState {

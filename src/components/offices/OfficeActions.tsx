@@ -69,6 +69,6 @@ export function OfficeActions({ office }: { office: Office }): ReactElement {
 const styles = StyleSheet.create({
   actions: { gap: spacing.sm },
   row: { flexDirection: 'row' },
-  tile: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
+  tile: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingHorizontal: 0 },
   wideTile: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -7,6 +7,7 @@ import { radii, spacing } from '../../constants/theme';
 import { getIsoWeekday } from '../../domain/offices/local-time';
 import { getWeekSchedule, type DaySchedule } from '../../domain/offices/opening-status';
 import { useDepartmentClock } from '../../hooks/offices/use-department-clock';
+import { useIsCompact } from '../../hooks/use-layout';
 import { useLanguage, useStrings } from '../../hooks/use-strings';
 import { createStylesHook } from '../../hooks/use-theme';
 import { formatClockTime, formatWeekday } from '../../utils/format-date';
@@ -17,6 +18,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 function DayRow({ day, isToday }: { day: DaySchedule; isToday: boolean }): ReactElement {
   const styles = useStyles();
   const language = useLanguage();
+  const isCompact = useIsCompact();
   const strings = useStrings(officeStrings).detail;
   const weekday = capitalizeText(formatWeekday(getIsoWeekday(day.date), language));
   const ranges = day.ranges.map(
@@ -32,10 +34,10 @@ function DayRow({ day, isToday }: { day: DaySchedule; isToday: boolean }): React
       accessible
       role="listitem"
       aria-label={[weekday, ...(isToday ? [strings.today] : []), ...lines].join(', ')}
-      style={[styles.day, isToday && styles.today]}
+      style={[styles.day, !isCompact && styles.row, isToday && styles.today]}
     >
       <AppText {...textProps}>{weekday}</AppText>
-      <View style={styles.ranges}>
+      <View style={!isCompact && styles.ranges}>
         {lines.map((line) => (
           <AppText key={line} {...textProps}>
             {line}
@@ -78,15 +80,13 @@ export function OfficeHours({ office }: { office: Office }): ReactElement {
 const useStyles = createStylesHook(({ colors, tones }) => ({
   card: { padding: spacing.sm, gap: spacing.xs },
   day: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.md,
     paddingHorizontal: spacing.sm,
     paddingVertical: 6,
     borderRadius: radii.control,
   },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
   today: { backgroundColor: tones.blue.tint },
-  ranges: { flexGrow: 1, alignItems: 'flex-end' },
+  ranges: { alignItems: 'flex-end' },
   text: { padding: spacing.sm },
   note: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -26,7 +26,7 @@ function createListSchema<Item>(itemSchema: ZodType<Item>): ZodType<Item[]> {
 
 /** A malformed list reads as null, for a detail that an office can do without. */
 function createLenientListSchema<Item>(itemSchema: ZodType<Item>): ZodType<Item[] | null> {
-  return createListSchema(itemSchema).nullable().catch(null);
+  return createListSchema(itemSchema).or(z.null()).catch(null);
 }
 
 /** The fields that are requested and kept. The staff field, `affectation_personne`, is neither. */
