@@ -11,7 +11,7 @@ export const reportFormStrings = defineDictionary(
     newTitle: 'Nouveau signalement',
     editTitle: 'Corriger le signalement',
     submit: 'Envoyer le signalement',
-    saved: 'Signalement enregistré',
+    saved: 'Enregistré, en attente d’envoi',
     privacy: `Envoyé sans votre nom à la préfecture, qui le conserve ${RETENTION_DAY_COUNT} jours. Évitez les visages et les données personnelles.`,
     emergency: {
       text: 'Pas pour les urgences.',
@@ -59,7 +59,7 @@ export const reportFormStrings = defineDictionary(
     newTitle: 'New report',
     editTitle: 'Correct the report',
     submit: 'Send report',
-    saved: 'Report saved',
+    saved: 'Saved, waiting to be sent',
     privacy: `Sent without your name to the prefecture, which keeps it for ${RETENTION_DAY_COUNT} days. Leave out faces and personal details.`,
     emergency: {
       text: 'Not for emergencies.',

@@ -85,7 +85,7 @@ export const reportStrings = defineDictionary(
     },
     deletion: {
       action: 'Supprimer le signalement',
-      title: 'Supprimer ce signalement ?',
+      title: 'Confirmer la suppression',
       unsentText: 'Il ne sera plus envoyé. Un envoi déjà commencé peut toutefois aboutir.',
       sentText: 'Il disparaîtra de ce téléphone. La préfecture garde son exemplaire.',
       done: 'Signalement supprimé',

@@ -38,6 +38,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
   }
 
   const pin = getPin(report);
+  const statusNotice = <StatusNotice report={report} now={now} />;
   const openForm = (): void => navigation.navigate('ReportForm', { refusedId: localId });
   return (
     <Screen
@@ -47,9 +48,10 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
       footer={report.refusal && <Button icon="edit" label={edit} onPress={openForm} />}
     >
       {isOpen(report.status) && <SyncNotice query={syncQuery} />}
+      {report.refusal && statusNotice}
       {pin && <MapCard pin={pin} label={detail.map} />}
       <ReportCard report={report} now={now} />
-      <StatusNotice report={report} now={now} />
+      {!report.refusal && statusNotice}
       <ReportTimeline report={report} now={now} />
       {report.photoPath && <ReportPhoto photoPath={report.photoPath} />}
       {report.serverId && (

@@ -81,7 +81,7 @@ const useStyles = createStylesHook(({ colors, cardShadow }) => ({
     boxShadow: cardShadow,
   },
   quarter: { width: '22%', minHeight: 102 },
-  third: { width: '30%', minHeight: 102 },
+  third: { width: '30%', minHeight: 102, paddingHorizontal: spacing.xs },
   full: { width: '100%', flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.primary },
   label: { flexShrink: 1 },
