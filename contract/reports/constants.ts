@@ -26,7 +26,7 @@ export const FRENCH_CATEGORY_LABELS: Record<ReportCategory, string> = {
 /** The statuses that the server writes. `queued` and `sent` exist only on the phone. */
 export const SERVER_STATUSES = ['received', 'forwarded', 'closed', 'rejected'] as const;
 
-export type ServerStatus = (typeof SERVER_STATUSES)[number];
+type ServerStatus = (typeof SERVER_STATUSES)[number];
 export type ReportStatus = 'queued' | 'sent' | ServerStatus;
 
 export const MIN_DESCRIPTION_LENGTH = 10;

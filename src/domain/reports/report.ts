@@ -28,7 +28,7 @@ export interface Report extends ReportContent {
 }
 
 /** The form's values, valid or not. */
-export interface DraftContent {
+interface DraftContent {
   category?: ReportCategory;
   description: string;
   lat: number | null;

@@ -14,7 +14,7 @@ const MAX_BACKOFF_MS = 5 * 60_000;
 /** Bounds a `Retry-After`, so that neither a wrong header nor a clock set back stalls the queue. */
 const MAX_PAUSE_MS = 6 * 3_600_000;
 
-export interface SenderState {
+interface SenderState {
   /** The `localId` of the request in flight. */
   sendingId: string | null;
   /** Epoch milliseconds before which the server asked not to be contacted. */
