@@ -2,7 +2,6 @@ import type { ResolvedProcedure } from '@parvis/contract/procedures/resolve';
 import type { Procedure } from '@parvis/contract/procedures/schema';
 import type { ReactElement } from 'react';
 import { formsEmailStrings } from '../../constants/i18n/forms-email';
-import { useIsKeyboardVisible } from '../../hooks/forms/email/use-is-keyboard-visible';
 import { useStrings } from '../../hooks/use-strings';
 import { Sheet } from '../ui/Sheet';
 import { EmailContents } from './email/EmailContents';
@@ -20,13 +19,12 @@ export function SendFormsSheet({
   onClose,
 }: SendFormsSheetProps): ReactElement {
   const strings = useStrings(formsEmailStrings);
-  const isKeyboardVisible = useIsKeyboardVisible();
   const subtitle = resolved.forms.length > 0 ? strings.subtitle : strings.subtitleWithoutForms;
   return (
     <Sheet title={strings.title} subtitle={subtitle} onClose={onClose}>
-      {/* With the list, the field and the button would not fit above the keyboard. */}
-      {!isKeyboardVisible && <EmailContents resolved={resolved} />}
-      <EmailForm procedureId={procedure.id} caseAnswers={resolved.caseAnswers} onSent={onClose} />
+      <EmailForm procedureId={procedure.id} caseAnswers={resolved.caseAnswers} onSent={onClose}>
+        <EmailContents resolved={resolved} />
+      </EmailForm>
     </Sheet>
   );
 }

@@ -1,8 +1,9 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formsEmailStrings } from '../../../constants/i18n/forms-email';
 import { useEmailForm } from '../../../hooks/forms/email/use-email-form';
+import { useIsKeyboardVisible } from '../../../hooks/forms/email/use-is-keyboard-visible';
 import type { SendFormsOptions } from '../../../hooks/forms/email/use-send-forms';
 import { useStrings } from '../../../hooks/use-strings';
 import { Button } from '../../ui/Button';
@@ -11,11 +12,18 @@ import { TextField } from '../../ui/TextField';
 import { EmailSuggestion } from './EmailSuggestion';
 import { SendNotice } from './SendNotice';
 
-export function EmailForm(options: SendFormsOptions): ReactElement {
+interface EmailFormProps extends SendFormsOptions {
+  /** Hidden by the keyboard or a failure, so that the field and the button stay in view. */
+  children: ReactNode;
+}
+
+export function EmailForm({ children, ...options }: EmailFormProps): ReactElement {
   const strings = useStrings(formsEmailStrings);
   const form = useEmailForm(options);
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <>
+      {!isKeyboardVisible && !form.failure && children}
       <SendNotice failure={form.failure} />
       <View>
         <TextField
