@@ -5,7 +5,7 @@ import { startSmtpServer } from '../../dev/stand-ins/mail/smtp-server';
 import { startServer } from './server';
 import { createTemporaryDirectory } from './temporary-directory';
 
-export const PASSPORT_REQUEST = {
+const PASSPORT_REQUEST = {
   procedureId: 'passport-adult-renewal',
   email: 'camille@example.org',
 };

@@ -5,6 +5,7 @@ import {
   CONTENT_WIDTH,
   drawBlocks,
   embedFont,
+  measureText,
   PAGE_MARGIN,
   PAGE_WIDTH,
   parseHexColor,
@@ -73,7 +74,7 @@ function drawMarker(
     page.drawRectangle({ ...box, borderWidth: 1, borderColor: styles.strong.color });
   } else if (marker === 'number') {
     const text = String(index + 1);
-    const width = styles.number.font.widthOfTextAtSize(text, styles.number.size);
+    const width = measureText(text, styles.number);
     page.drawCircle({ ...center, size: 8, color: parseHexColor(TONES.blue.tint) });
     page.drawText(text, { ...styles.number, x: center.x - width / 2, y: center.y - 3.3 });
   } else {
@@ -172,7 +173,7 @@ function drawFooters(
 ): void {
   document.getPages().forEach((page, index, pages) => {
     const pageNumber = EMAIL_STRINGS[language].pageNumber(index + 1, pages.length);
-    const x = PAGE_WIDTH - PAGE_MARGIN - style.font.widthOfTextAtSize(pageNumber, style.size);
+    const x = PAGE_WIDTH - PAGE_MARGIN - measureText(pageNumber, style);
     page.drawText(`Parvis · ${title}`, { ...style, x: PAGE_MARGIN, y: FOOTER_BASELINE });
     page.drawText(pageNumber, { ...style, x, y: FOOTER_BASELINE });
   });

@@ -107,6 +107,11 @@ function listSections(
       })),
     },
     {
+      title: strings.omittedCases,
+      marker: 'bullet',
+      items: procedure.omittedCases ? [{ detail: procedure.omittedCases, link: officialLink }] : [],
+    },
+    {
       title: strings.forms(resolved.forms.length),
       marker: 'bullet',
       items: resolved.forms.map((form) =>
@@ -123,11 +128,6 @@ function listSections(
       title: strings.notices,
       marker: 'bullet',
       items: resolved.notices.map(({ text }) => ({ detail: text })),
-    },
-    {
-      title: strings.omittedCases,
-      marker: 'bullet',
-      items: procedure.omittedCases ? [{ detail: procedure.omittedCases, link: officialLink }] : [],
     },
   ];
   return sections.filter(({ items }) => items.length > 0);

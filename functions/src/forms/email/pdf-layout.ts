@@ -59,8 +59,13 @@ export async function embedFont(
 ): Promise<PDFFont> {
   document.registerFontkit(fontkit);
   // Substituted glyphs have no Unicode mapping, which would break search and screen readers.
-  const features = { liga: false, calt: false };
+  // pdf-lib discards kerning, which is slow to compute.
+  const features = { liga: false, calt: false, kern: false, mark: false, mkmk: false };
   return document.embedFont(await readFile(FONT_PATHS[weight]), { subset: true, features });
+}
+
+export function measureText(text: string, { font, size }: TextStyle): number {
+  return font.widthOfTextAtSize(text, size);
 }
 
 /** Breaks at spaces and after a URL's `/` or `-`, and never at a no-break space. */
@@ -68,7 +73,7 @@ export function wrapText(text: string | undefined, style: TextStyle, maxWidth: n
   const lines: string[] = [];
   let remainingWidth = 0;
   for (const segment of text?.match(/[^ /-]+[ /-]*|[ /-]+/g) ?? []) {
-    const width = style.font.widthOfTextAtSize(segment, style.size);
+    const width = measureText(segment, style);
     if (width > remainingWidth) {
       lines.push('');
       remainingWidth = maxWidth;
@@ -102,7 +107,7 @@ function drawLine(page: PDFPage, line: Line, x: number, top: number): void {
   const annotation = context.obj({
     Type: 'Annot',
     Subtype: 'Link',
-    Rect: [x, top - getLineHeight(line), x + style.font.widthOfTextAtSize(text, style.size), top],
+    Rect: [x, top - getLineHeight(line), x + measureText(text, style), top],
     Border: [0, 0, 0],
     A: { S: 'URI', URI: PDFString.of(new URL(url).href.replace(/[\\()]/g, '\\$&')) },
   });
