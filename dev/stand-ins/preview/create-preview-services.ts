@@ -1,3 +1,4 @@
+import { TextInput } from 'react-native';
 import type { Addresses, AppServices } from '../../../src/services/app-services';
 import type { AlertServices } from '../../../src/services/device/alerts/alert-services';
 import { deviceSqlDriver } from '../../../src/services/device/sql-driver';
@@ -12,6 +13,9 @@ import { createPreviewLicenceServices } from './licence';
 import { previewPhotos } from './photos';
 import { PREVIEW_STORAGE_KEYS } from './preview-storage-keys';
 import { createPreviewVaultServices } from './vault';
+
+// BottomSheetTextInput calls this on blur, and react-native-web has only its older name.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
 async function openInNewTab(url: string): Promise<void> {
   window.open(url, '_blank', 'noopener');

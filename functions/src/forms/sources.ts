@@ -7,7 +7,8 @@ import { readResponseBody, readSource } from '../shared/read-source';
 import { readSettings, type Environment } from '../shared/settings';
 
 /** Below Firestore's 10 MiB limit on a transaction. */
-const MAX_FORM_BYTE_COUNT = 8_000_000;
+/** A form is stored in one commit, which the Firestore emulator limits to 4 MiB. */
+const MAX_FORM_BYTE_COUNT = 4_000_000;
 const DOWNLOAD_TIMEOUT_MS = 30_000;
 
 const settingsSchema = z.object({ FORM_SOURCE_URL: secureUrlSchema });

@@ -63,5 +63,5 @@ const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
     boxShadow: floatingShadow,
     pointerEvents: 'none',
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 }));
