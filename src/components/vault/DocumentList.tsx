@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { vaultStrings } from '../../constants/i18n/vault';
 import { spacing } from '../../constants/theme';
@@ -18,13 +18,14 @@ import { RenewalCard } from './RenewalCard';
 import { VaultDisclaimer } from './VaultDisclaimer';
 import { VaultHeader } from './VaultHeader';
 
-/** Each mounted row decrypts a thumbnail, so about one row is mounted beyond the window. */
-const DRAW_DISTANCE = 80;
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1, minimumViewTime: 0 };
 
 export function DocumentList({ documents }: { documents: VaultDocument[] }): ReactElement {
   const { documentCount } = useStrings(vaultStrings);
   const contentPadding = useContentPadding();
   const now = useNow();
+  // FlashList mounts rows below the window, whose thumbnails need not be decrypted yet.
+  const [viewedRowCount, setViewedRowCount] = useState(0);
   const sortedDocuments = useMemo(() => sortByUrgency(documents, now), [documents, now]);
   const nextRenewal = findNextRenewal(documents, now);
   const needsReminders = documents.some((item) => planReminder(item, now).status === 'pending');
@@ -33,7 +34,11 @@ export function DocumentList({ documents }: { documents: VaultDocument[] }): Rea
     <FlashList
       data={sortedDocuments}
       keyExtractor={({ id }) => id}
-      drawDistance={DRAW_DISTANCE}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={({ viewableItems }) => {
+        const lastIndex = viewableItems.at(-1)?.index ?? -1;
+        setViewedRowCount((count) => Math.max(count, lastIndex + 1));
+      }}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentPadding}
       ListHeaderComponent={
@@ -46,7 +51,7 @@ export function DocumentList({ documents }: { documents: VaultDocument[] }): Rea
       }
       renderItem={({ item, index }) => (
         <ListGroupItem isFirst={index === 0} isLast={index === documents.length - 1}>
-          <DocumentRow document={item} now={now} />
+          <DocumentRow document={item} now={now} hasBeenViewed={index < viewedRowCount} />
         </ListGroupItem>
       )}
       ListFooterComponent={

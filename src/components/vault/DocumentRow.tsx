@@ -15,11 +15,21 @@ import { ListRow } from '../ui/ListRow';
 import { TYPE_APPEARANCES } from './document-appearance';
 import { StatusChips } from './StatusChips';
 
+interface ThumbnailProps {
+  document: VaultDocument;
+  /** The thumbnail is decrypted only once the row has entered the window. */
+  hasBeenViewed: boolean;
+}
+
+interface DocumentRowProps extends ThumbnailProps {
+  now: Date;
+}
+
 /** Shows the type's icon until the thumbnail is decrypted, and if it cannot be. */
-function Thumbnail({ document }: { document: VaultDocument }): ReactElement {
+function Thumbnail({ document, hasBeenViewed }: ThumbnailProps): ReactElement {
   const { icon, tone } = TYPE_APPEARANCES[document.type];
   const { foreground, tint } = useTheme().tones[tone];
-  const { data: uri } = useImageUri(document.keyId, document.thumbnail);
+  const { data: uri } = useImageUri(document.keyId, document.thumbnail, hasBeenViewed);
   return (
     <View style={[styles.thumbnail, { backgroundColor: tint }]} aria-hidden>
       <Icon name={icon} color={foreground} />
@@ -35,19 +45,13 @@ function Thumbnail({ document }: { document: VaultDocument }): ReactElement {
   );
 }
 
-export function DocumentRow({
-  document,
-  now,
-}: {
-  document: VaultDocument;
-  now: Date;
-}): ReactElement {
+export function DocumentRow({ document, hasBeenViewed, now }: DocumentRowProps): ReactElement {
   const navigation = useNavigation();
   const { types, until } = useStrings(vaultStrings);
   const isCompact = useIsCompact();
   const { id, type, label, expiresOn } = document;
   const subtitleLines = [label && types[type], expiresOn && until(formatNumericDate(expiresOn))];
-  const thumbnail = <Thumbnail document={document} />;
+  const thumbnail = <Thumbnail document={document} hasBeenViewed={hasBeenViewed} />;
 
   return (
     <ListRow

@@ -38,7 +38,7 @@ export function RenewalSheet({ options, onClose }: RenewalSheetProps): ReactElem
   }
 
   return (
-    <Sheet title={strings.prepare} subtitle={strings.chooseCase} onClose={onClose}>
+    <Sheet title={strings.caseTitle} subtitle={strings.caseSubtitle} onClose={onClose}>
       <View>
         {options.map((option) => (
           <ListRow

@@ -62,7 +62,7 @@ export function ShareForm({ record, request, onChange }: ShareFormProps): ReactE
         />
       )}
       <SharePreview
-        keyId={record.keyId}
+        record={record}
         image={previewImage}
         watermarkText={getWatermarkText(request, language)}
       />

@@ -3,25 +3,29 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { vaultShareStrings } from '../../constants/i18n/vault-share';
 import { alertColors, radii, spacing } from '../../constants/theme';
-import type { StoredImage } from '../../domain/vault/document';
+import type { StoredImage, VaultRecord } from '../../domain/vault/document';
 import { useStrings } from '../../hooks/use-strings';
 import { createStylesHook } from '../../hooks/use-theme';
 import { useImageUri } from '../../hooks/vault/use-documents';
 import { AppText } from '../ui/AppText';
+import { ImageErrorNotice } from './ProblemNotice';
 
 const WATERMARK_LINE_COUNT = 3;
 
 interface SharePreviewProps {
-  keyId: string;
+  record: VaultRecord;
   image: StoredImage;
   watermarkText: string | null;
 }
 
 /** An approximation of the shared file. */
-export function SharePreview({ keyId, image, watermarkText }: SharePreviewProps): ReactElement {
+export function SharePreview({ record, image, watermarkText }: SharePreviewProps): ReactElement {
   const styles = useStyles();
   const { preview } = useStrings(vaultShareStrings);
-  const { data: uri } = useImageUri(keyId, image);
+  const { data: uri, error, refetch } = useImageUri(record.keyId, image);
+  if (error) {
+    return <ImageErrorNotice documentId={record.id} error={error} onRetry={() => void refetch()} />;
+  }
   return (
     <View accessible role="img" aria-label={preview} style={styles.frame}>
       {uri && (

@@ -27,7 +27,8 @@ export const vaultRenewalStrings = defineDictionary(
     },
     prepare: 'Préparer le renouvellement',
     browse: 'Voir les démarches',
-    chooseCase: 'Choisissez votre situation.',
+    caseTitle: 'Votre situation',
+    caseSubtitle: 'La démarche et les pièces en dépendent.',
     options: {
       adult: { title: 'Pour un adulte', subtitle: '18 ans ou plus' },
       minor: { title: 'Pour un enfant', subtitle: 'Moins de 18 ans' },
@@ -74,7 +75,8 @@ export const vaultRenewalStrings = defineDictionary(
     },
     prepare: 'Prepare the renewal',
     browse: 'See the procedures',
-    chooseCase: 'Choose your situation.',
+    caseTitle: 'Your situation',
+    caseSubtitle: 'The procedure and documents depend on it.',
     options: {
       adult: { title: 'For an adult', subtitle: '18 or over' },
       minor: { title: 'For a child', subtitle: 'Under 18' },

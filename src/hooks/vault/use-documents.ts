@@ -49,11 +49,12 @@ export function useDrafts(): (string | null)[] {
 }
 
 /** A data URI, decrypted on mount and dropped on unmount. For use inside `VaultGate`. */
-export function useImageUri(keyId: string, image: StoredImage): UseQueryResult<string> {
+export function useImageUri(keyId: string, image: StoredImage, isEnabled = true): UseQueryResult<string> {
   const vault = useVault();
   return useQuery({
     queryKey: ['vaultImage', image.path],
     queryFn: async () => createJpegDataUri(await readImage(vault, keyId, image)),
+    enabled: isEnabled,
     staleTime: Infinity,
     gcTime: 0,
   });
