@@ -20,6 +20,11 @@ export function openVaultTab(app: AppDriver): Promise<void> {
   return app.tap(commonStrings[app.language].tabs.Vault, 'tab');
 }
 
+/** Matches the whole name, because in English "Back" also names a side of the document. */
+export function goBack(app: AppDriver): Promise<void> {
+  return app.tap(new RegExp(`^${commonStrings[app.language].back}$`));
+}
+
 async function choosePhoto(app: AppDriver, side: DocumentSide, buffer: Buffer): Promise<void> {
   const label = vaultEditorStrings[app.language][side];
   const fileChooser = app.page.waitForEvent('filechooser');

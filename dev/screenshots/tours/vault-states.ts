@@ -5,7 +5,7 @@ import { vaultEditorStrings } from '../../../src/constants/i18n/vault-editor';
 import { vaultLockStrings } from '../../../src/constants/i18n/vault-lock';
 import { vaultRenewalStrings } from '../../../src/constants/i18n/vault-renewal';
 import { drawSpecimenPhoto } from '../../vault/specimen-photo';
-import { fillDocument, openVaultTab, saveDocument } from '../../vault/vault-driver';
+import { fillDocument, goBack, openVaultTab, saveDocument } from '../../vault/vault-driver';
 import type { Tour } from '../tour';
 
 const visitEditor: Tour = async (app, capture) => {
@@ -23,7 +23,7 @@ const visitEditor: Tour = async (app, capture) => {
   await capture('editor-details');
   await app.page.getByText(strings.sections.type).scrollIntoViewIfNeeded();
   await capture('editor-filled');
-  await app.tap(common.back);
+  await goBack(app);
   await capture('editor-discard');
   await app.tap(common.cancel);
   await saveDocument(app);

@@ -3,7 +3,7 @@ import { vaultStrings } from '../../../src/constants/i18n/vault';
 import { vaultRenewalStrings } from '../../../src/constants/i18n/vault-renewal';
 import { vaultShareStrings } from '../../../src/constants/i18n/vault-share';
 import { drawSpecimenPhoto } from '../../vault/specimen-photo';
-import { addDocument, openVaultTab } from '../../vault/vault-driver';
+import { addDocument, goBack, openVaultTab } from '../../vault/vault-driver';
 import type { Tour } from '../tour';
 
 export const tour: Tour = async (app, capture) => {
@@ -40,7 +40,7 @@ export const tour: Tour = async (app, capture) => {
   await matchChip.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await capture('checklist-match');
 
-  await app.tap(common.back);
+  await goBack(app);
   await app.tap(strings.statuses.expires_soon);
   await capture('document');
   await app.tap(strings.enlarge(strings.sides.front));
@@ -50,11 +50,11 @@ export const tour: Tour = async (app, capture) => {
   await capture('viewer-back');
   await app.tap(strings.zoomIn);
   await capture('viewer-zoomed');
-  await app.tap(common.back);
+  await goBack(app);
   await app.tap(common.share);
   await app.fill(vaultShareStrings[app.language].recipient, 'Agence des Alpes');
   await capture('share');
-  await app.tap(common.back);
+  await goBack(app);
   await app.page.getByRole('button', { name: strings.deletion.action }).scrollIntoViewIfNeeded();
   await capture('document-facts');
   await app.tap(strings.deletion.action);

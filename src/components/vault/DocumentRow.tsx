@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { vaultStrings } from '../../constants/i18n/vault';
 import { radii, spacing } from '../../constants/theme';
 import type { VaultDocument } from '../../domain/vault/document';
-import { useIsCompact } from '../../hooks/use-layout';
+import { useIsCompact, useTextWidth } from '../../hooks/use-layout';
 import { useStrings } from '../../hooks/use-strings';
 import { useTheme } from '../../hooks/use-theme';
 import { useImageUri } from '../../hooks/vault/use-documents';
@@ -14,6 +14,9 @@ import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { TYPE_APPEARANCES } from './document-appearance';
 import { StatusChips } from './StatusChips';
+
+/** Below this text width, the thumbnail shrinks so that the date fits on one line. */
+const NARROW_WIDTH = 360;
 
 interface ThumbnailProps {
   document: VaultDocument;
@@ -29,9 +32,13 @@ interface DocumentRowProps extends ThumbnailProps {
 function Thumbnail({ document, hasBeenViewed }: ThumbnailProps): ReactElement {
   const { icon, tone } = TYPE_APPEARANCES[document.type];
   const { foreground, tint } = useTheme().tones[tone];
+  const isNarrow = useTextWidth() < NARROW_WIDTH;
   const { data: uri } = useImageUri(document.keyId, document.thumbnail, hasBeenViewed);
   return (
-    <View style={[styles.thumbnail, { backgroundColor: tint }]} aria-hidden>
+    <View
+      style={[styles.thumbnail, isNarrow && styles.narrowThumbnail, { backgroundColor: tint }]}
+      aria-hidden
+    >
       <Icon name={icon} color={foreground} />
       {uri && (
         <Image
@@ -77,5 +84,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
   },
+  narrowThumbnail: { width: 54, height: 40, borderRadius: spacing.sm },
   footer: { marginTop: 2, gap: spacing.sm },
 });

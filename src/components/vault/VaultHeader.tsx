@@ -7,8 +7,13 @@ import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { TabHeader } from '../ui/TabHeader';
 
+interface VaultHeaderProps {
+  /** Hides the add button: the loaded list remounts the header, which would drop a tap. */
+  isLoading?: boolean;
+}
+
 /** The tab's header, and the offer to resume a form that was open when the app was ended. */
-export function VaultHeader(): ReactElement {
+export function VaultHeader({ isLoading }: VaultHeaderProps): ReactElement {
   const navigation = useNavigation();
   const { title, subtitle, add, draft } = useStrings(vaultStrings);
   const [draftDocumentId] = useDrafts();
@@ -23,7 +28,9 @@ export function VaultHeader(): ReactElement {
         title={title}
         subtitle={subtitle}
         action={
-          <IconButton icon="add" variant="primary" label={add} onPress={() => openEditor(null)} />
+          !isLoading && (
+            <IconButton icon="add" variant="primary" label={add} onPress={() => openEditor(null)} />
+          )
         }
       />
       {draftDocumentId !== undefined && (

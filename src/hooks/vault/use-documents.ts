@@ -49,7 +49,11 @@ export function useDrafts(): (string | null)[] {
 }
 
 /** A data URI, decrypted on mount and dropped on unmount. For use inside `VaultGate`. */
-export function useImageUri(keyId: string, image: StoredImage, isEnabled = true): UseQueryResult<string> {
+export function useImageUri(
+  keyId: string,
+  image: StoredImage,
+  isEnabled = true,
+): UseQueryResult<string> {
   const vault = useVault();
   return useQuery({
     queryKey: ['vaultImage', image.path],

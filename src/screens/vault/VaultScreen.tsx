@@ -25,7 +25,7 @@ function UnlockedVault(): ReactElement {
   }
   return (
     <Screen>
-      <VaultHeader />
+      <VaultHeader isLoading={query.isPending} />
       {query.data ? (
         <>
           <EmptyState
