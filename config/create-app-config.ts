@@ -33,6 +33,7 @@ export function createAppConfig(rootDirectory: string, settings: BuildSettings):
       infoPlist: {
         ...reasons,
         CFBundleDevelopmentRegion: 'fr',
+        LSApplicationQueriesSchemes: ['tel'],
         NSAppTransportSecurity: {
           NSAllowsArbitraryLoads: false,
           NSAllowsLocalNetworking: settings.isDevelopment,

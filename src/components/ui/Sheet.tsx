@@ -10,6 +10,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../../constants/i18n/common';
 import { radii, sizes, spacing } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/use-layout';
 import { useStrings } from '../../hooks/use-strings';
 import { createStylesHook } from '../../hooks/use-theme';
 import { AppText } from './AppText';
@@ -33,6 +34,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
   const { close } = useStrings(commonStrings);
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -69,7 +71,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
             <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
               <View style={styles.header}>
                 <View style={styles.titles}>
-                  <AppText variant="heading" role="heading">
+                  <AppText variant={isCompact ? 'section' : 'heading'} role="heading">
                     {title}
                   </AppText>
                   {subtitle ? (
