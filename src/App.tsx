@@ -15,9 +15,7 @@ function SessionRoot({ services }: { services: AppServices }): ReactElement | nu
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={session.queryClient}>
-        <AppShell>
-          <RootNavigator />
-        </AppShell>
+        <AppShell Navigator={RootNavigator} />
       </QueryClientProvider>
     </SessionContext>
   );

@@ -29,6 +29,11 @@ export class AppDriver {
 
   /** Relaunches the app on a deep link path. */
   async open(path: string): Promise<void> {
+    // The previous launch's SQLite worker holds the database file until it has ended.
+    const workerExits = this.page
+      .workers()
+      .map((worker) => new Promise((resolve) => worker.once('close', resolve)));
+    await Promise.all([this.page.goto('about:blank'), ...workerExits]);
     await this.page.goto(`/${path}`);
   }
 

@@ -32,7 +32,7 @@ export function launchBrowser(): Promise<Browser> {
 /** A browser has no system font scale, so this multiplies the text sizes of each style rule. */
 function createFontScaleScript(fontScale: number): string {
   return `
-    localStorage.setItem('${PREVIEW_STORAGE_KEYS.fontScale}', '${fontScale}');
+    if (location.protocol === 'http:') localStorage.setItem('${PREVIEW_STORAGE_KEYS.fontScale}', '${fontScale}');
     const { insertRule } = CSSStyleSheet.prototype;
     CSSStyleSheet.prototype.insertRule = function (rule, index) {
       const scaledRule = rule.replace(

@@ -24,7 +24,7 @@ function renderScreens(screens: Record<string, ScreenDefinition>): ReactElement[
   ));
 }
 
-export function RootNavigator(): ReactElement {
+export function RootNavigator({ onReady }: { onReady: () => void }): ReactElement {
   const services = useServices();
   const { isDark, colors } = useTheme();
   const isOnboardingComplete = useSetting('isOnboardingComplete');
@@ -38,11 +38,7 @@ export function RootNavigator(): ReactElement {
   }, [isDark, colors]);
 
   return (
-    <NavigationContainer
-      linking={linking}
-      theme={navigationTheme}
-      onReady={services.system.hideSplashScreen}
-    >
+    <NavigationContainer linking={linking} theme={navigationTheme} onReady={onReady}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {isOnboardingComplete ? (
           <>

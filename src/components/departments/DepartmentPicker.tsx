@@ -1,16 +1,15 @@
 import { PILOT_DEPARTMENT_CODE } from '@parvis/content/departments';
 import type { Department } from '@parvis/contract/departments';
 import { matchesQuery } from '@parvis/contract/text';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { commonStrings } from '../../constants/i18n/common';
 import { departmentStrings } from '../../constants/i18n/departments';
 import { radii, sizes, spacing } from '../../constants/theme';
 import { useDepartments } from '../../hooks/departments/use-departments';
-import { useContentPadding } from '../../hooks/use-layout';
 import { useStrings } from '../../hooks/use-strings';
 import { createStylesHook, useTheme } from '../../hooks/use-theme';
+import { AppList } from '../ui/AppList';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
@@ -64,12 +63,9 @@ export function DepartmentPicker({ header, onSelect }: DepartmentPickerProps): R
     .sort((first, second) => Number(second.active) - Number(first.active));
 
   return (
-    <FlashList
+    <AppList
       data={departments}
       keyExtractor={({ code }) => code}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={useContentPadding()}
       ListHeaderComponent={
         <View style={styles.header}>
           {header}

@@ -1,14 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '../../constants/i18n/common';
 import { spacing } from '../../constants/theme';
 import { sortByDistance, type Coordinates, type WithDistance } from '../../domain/distance';
-import { useContentPadding } from '../../hooks/use-layout';
 import { usePosition } from '../../hooks/use-position';
 import { useStrings } from '../../hooks/use-strings';
 import { useTextFilter } from '../../hooks/use-text-filter';
+import { AppList } from '../ui/AppList';
 import { AppRefreshControl } from '../ui/AppRefreshControl';
 import type { ButtonProps } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -111,13 +110,9 @@ export function NearbyList<Item extends Partial<Coordinates> & { id: string }>({
   }
 
   return (
-    <FlashList
+    <AppList
       data={rows}
       keyExtractor={({ item }) => item.id}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={useContentPadding()}
       refreshControl={<AppRefreshControl onRefresh={query.refetch} />}
       ListHeaderComponent={
         <View style={styles.header}>

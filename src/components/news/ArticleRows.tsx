@@ -1,17 +1,13 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactElement, type Ref } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { newsStrings } from '../../constants/i18n/news';
 import { spacing } from '../../constants/theme';
 import type { NewsRow } from '../../domain/news/rows';
-import { useContentPadding } from '../../hooks/use-layout';
 import { useStrings } from '../../hooks/use-strings';
+import { AppList, type AppListProps } from '../ui/AppList';
 import { AppText } from '../ui/AppText';
 import { ArticleCard } from './ArticleCard';
 import { LeadArticleCard } from './LeadArticleCard';
-
-/** By default, FlashList would insert a new lead article above the viewport, out of sight. */
-const NO_POSITION_ANCHOR = { disabled: true };
 
 const Row = memo(function Row({ row, now }: { row: NewsRow; now: Date }): ReactElement {
   const { periods } = useStrings(newsStrings);
@@ -30,25 +26,20 @@ const Row = memo(function Row({ row, now }: { row: NewsRow; now: Date }): ReactE
   );
 });
 
-interface ArticleRowsProps extends Omit<FlashListProps<NewsRow>, 'data' | 'renderItem'> {
+interface ArticleRowsProps extends Omit<AppListProps<NewsRow>, 'data' | 'renderItem'> {
   rows: NewsRow[];
   now: Date;
-  ref?: Ref<FlashListRef<NewsRow>>;
 }
 
 /** The virtualised list behind both the news list and the search results. */
 export function ArticleRows({ rows, now, ...listProps }: ArticleRowsProps): ReactElement {
   return (
-    <FlashList
+    <AppList
       testID="article-rows"
       data={rows}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={({ item }) => <Row row={item} now={now} />}
-      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
-      contentContainerStyle={useContentPadding()}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       {...listProps}
     />
   );

@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { procedureStrings } from '../../constants/i18n/procedures';
 import { spacing } from '../../constants/theme';
 import type { ProcedureListItem } from '../../domain/procedures/sections';
-import { useContentPadding } from '../../hooks/use-layout';
 import { useStrings } from '../../hooks/use-strings';
+import { AppList } from '../ui/AppList';
 import { ListGroupItem } from '../ui/ListGroup';
 import { SectionHeader } from '../ui/SectionHeader';
 import { ProcedureRow } from './ProcedureRow';
@@ -19,14 +18,10 @@ interface ProcedureListProps {
 export function ProcedureList({ items, header, emptyState }: ProcedureListProps): ReactElement {
   const { categories } = useStrings(procedureStrings);
   return (
-    <FlashList
+    <AppList
       data={items}
       keyExtractor={(item) => (item.type === 'header' ? item.category : item.procedure.id)}
       getItemType={({ type }) => type}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={useContentPadding()}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       renderItem={({ item }) =>

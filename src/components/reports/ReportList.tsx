@@ -1,6 +1,5 @@
 import { isOpen } from '@parvis/contract/reports/rules';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { reportStrings } from '../../constants/i18n/reports';
@@ -9,6 +8,7 @@ import type { ReportOverview } from '../../hooks/reports/use-reports';
 import { useReportRefresh } from '../../hooks/reports/use-status-sync';
 import { useNow } from '../../hooks/use-now';
 import { useStrings } from '../../hooks/use-strings';
+import { AppList } from '../ui/AppList';
 import { AppRefreshControl } from '../ui/AppRefreshControl';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -29,12 +29,10 @@ export function ReportList({ overview, onEndReached }: ReportListProps): ReactEl
   const { syncQuery, refresh } = useReportRefresh();
 
   return (
-    <FlashList
+    <AppList
       data={reports}
       extraData={now}
       keyExtractor={(report) => report.localId}
-      // The default keeps the first visible row in view, which would hide a new report above it.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       refreshControl={<AppRefreshControl onRefresh={refresh} />}
       onEndReached={onEndReached}

@@ -20,7 +20,7 @@ interface ScreenProps {
   hasHeader?: boolean;
   /** Actions that stay at the bottom, above the keyboard. */
   footer?: ReactNode;
-  /** False if `children` is a list; pad its content with `useContentPadding`. */
+  /** False if `children` is an `AppList`, which scrolls itself. */
   isScrollable?: boolean;
   onRefresh?: () => Promise<unknown>;
   scrollRef?: Ref<ScrollView>;

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { vaultStrings } from '../../constants/i18n/vault';
@@ -7,9 +6,9 @@ import type { VaultDocument } from '../../domain/vault/document';
 import { sortByUrgency } from '../../domain/vault/expiry';
 import { planReminder } from '../../domain/vault/reminder';
 import { findNextRenewal } from '../../domain/vault/renewal';
-import { useContentPadding } from '../../hooks/use-layout';
 import { useNow } from '../../hooks/use-now';
 import { useStrings } from '../../hooks/use-strings';
+import { AppList } from '../ui/AppList';
 import { ListGroupItem } from '../ui/ListGroup';
 import { SectionHeader } from '../ui/SectionHeader';
 import { DocumentRow } from './DocumentRow';
@@ -22,7 +21,6 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1, minimumViewTime: 0 
 
 export function DocumentList({ documents }: { documents: VaultDocument[] }): ReactElement {
   const { documentCount } = useStrings(vaultStrings);
-  const contentPadding = useContentPadding();
   const now = useNow();
   // FlashList mounts rows below the window, whose thumbnails need not be decrypted yet.
   const [viewedRowCount, setViewedRowCount] = useState(0);
@@ -31,7 +29,7 @@ export function DocumentList({ documents }: { documents: VaultDocument[] }): Rea
   const needsReminders = documents.some((item) => planReminder(item, now).status === 'pending');
 
   return (
-    <FlashList
+    <AppList
       data={sortedDocuments}
       keyExtractor={({ id }) => id}
       viewabilityConfig={VIEWABILITY_CONFIG}
@@ -39,8 +37,6 @@ export function DocumentList({ documents }: { documents: VaultDocument[] }): Rea
         const lastIndex = viewableItems.at(-1)?.index ?? -1;
         setViewedRowCount((count) => Math.max(count, lastIndex + 1));
       }}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={contentPadding}
       ListHeaderComponent={
         <View style={styles.header}>
           <VaultHeader />

@@ -7,7 +7,7 @@ export const informationStrings = defineDictionary(
       sections: [
         {
           title: 'Sur ce téléphone',
-          text: 'Vos papiers sont chiffrés et ne sont jamais envoyés. Vos cases cochées et vos brouillons de formulaires ne sont pas envoyés non plus ; sur iPhone, ils font partie de la sauvegarde du téléphone.',
+          text: 'Les photos, noms et numéros de vos papiers sont chiffrés et ne sont jamais envoyés. Leur type et leur date d’expiration, utiles aux rappels, ne sont pas chiffrés. Vos cases cochées et vos brouillons de formulaires ne sont pas envoyés non plus ; sur iPhone, ils font partie de la sauvegarde du téléphone.',
         },
         {
           title: 'Dossier par e-mail',
@@ -15,7 +15,7 @@ export const informationStrings = defineDictionary(
         },
         {
           title: 'Signalements',
-          text: 'La description, le lieu et la photo sont transmis à la préfecture, sans votre nom. Un identifiant aléatoire permet à ce téléphone, et à lui seul, de les suivre.',
+          text: 'La description, le lieu et la photo sont transmis à la préfecture, sans votre nom, et gardés 90 jours sur le serveur. Un identifiant aléatoire permet à ce téléphone, et à lui seul, de les suivre.',
         },
         {
           title: 'Alertes',
@@ -27,7 +27,7 @@ export const informationStrings = defineDictionary(
         },
         {
           title: 'Permis de conduire',
-          text: 'Votre numéro NEPH et votre identité servent à interroger le fichier des permis, et ne sont pas conservés par le serveur. Seul le résultat reste sur ce téléphone.',
+          text: 'Votre numéro NEPH et votre identité servent à interroger le fichier des permis, et ne sont pas conservés par le serveur. Le dernier numéro et le résultat restent sur ce téléphone.',
         },
         {
           title: 'Tout effacer',
@@ -80,7 +80,7 @@ export const informationStrings = defineDictionary(
       sections: [
         {
           title: 'On this phone',
-          text: 'Your papers are encrypted and never uploaded. Your ticks and form drafts are not uploaded either; on an iPhone they are part of the phone’s backup.',
+          text: 'The photos, labels and numbers of your papers are encrypted and never uploaded. Their type and expiry date, which reminders need, are not encrypted. Your ticks and form drafts are not uploaded either; on an iPhone they are part of the phone’s backup.',
         },
         {
           title: 'Forms by e-mail',
@@ -88,7 +88,7 @@ export const informationStrings = defineDictionary(
         },
         {
           title: 'Reports',
-          text: 'The description, place and photo go to the prefecture, without your name. A random identifier lets this phone, and only this phone, follow them.',
+          text: 'The description, place and photo go to the prefecture, without your name, and stay on the server for 90 days. A random identifier lets this phone, and only this phone, follow them.',
         },
         {
           title: 'Alerts',
@@ -100,7 +100,7 @@ export const informationStrings = defineDictionary(
         },
         {
           title: 'Driving licence',
-          text: 'Your NEPH number and identity are used to query the licence register, and the server does not keep them. Only the result stays on this phone.',
+          text: 'Your NEPH number and identity are used to query the licence register, and the server does not keep them. The last number and the result stay on this phone.',
         },
         {
           title: 'Erasing everything',

@@ -28,8 +28,6 @@ export function NewsScreen({ route, navigation }: ScreenProps<'News'>): ReactEle
   const [searchText, setSearchText] = useState<string | null>(null);
   const deferredSearchText = useDeferredValue(searchText ?? '');
   const isSearching = searchText !== null;
-  // The screen's first frame omits the list, so that the transition starts at once.
-  const isListReady = useDeferredValue(true, false);
 
   return (
     <Screen
@@ -61,14 +59,12 @@ export function NewsScreen({ route, navigation }: ScreenProps<'News'>): ReactEle
           />
         )}
       </View>
-      {isListReady && (
-        <NewsFeed
-          key={channel}
-          channel={channel}
-          searchText={deferredSearchText}
-          onCloseSearch={() => setSearchText(null)}
-        />
-      )}
+      <NewsFeed
+        key={channel}
+        channel={channel}
+        searchText={deferredSearchText}
+        onCloseSearch={() => setSearchText(null)}
+      />
     </Screen>
   );
 }

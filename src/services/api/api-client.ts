@@ -1,5 +1,6 @@
 import { errorBodySchema, INSTALLATION_TOKEN_HEADER } from '@parvis/contract/http';
-import axios, { isAxiosError, isCancel, type AxiosResponse } from 'axios';
+// Metro does not inline a default import, which would evaluate axios during the launch.
+import { create as createAxios, isAxiosError, isCancel, type AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
 import { ApiError } from './api-error';
 
@@ -59,7 +60,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       headers[INSTALLATION_TOKEN_HEADER] = await options.getInstallationToken();
     }
     try {
-      return await axios.request({
+      return await createAxios().request({
         url: `${options.apiUrl}/${request.path}`,
         method: request.method ?? 'GET',
         params: request.params,

@@ -2,9 +2,7 @@ import type { FormDefinition, FormValues } from '@parvis/contract/forms/definiti
 import { getPrintedValues } from '../../domain/forms/validation';
 import { ApiError } from '../api/api-error';
 import type { Session } from '../session';
-import { createAnswerSheet } from './answer-sheet';
 import { loadBlankForm, type BlankForm } from './blank-forms';
-import { fillForm } from './fill-form';
 
 export interface PdfFile {
   filename: string;
@@ -37,7 +35,8 @@ export async function createFormOutput(
   fields: FormValues,
   now: Date,
 ): Promise<FormOutput> {
-  const [blankForm, fontBytes] = await Promise.all([
+  const [{ fillForm, createAnswerSheet }, blankForm, fontBytes] = await Promise.all([
+    import('../pdf/pdf-writers'),
     findBlankForm(session, definition.code),
     session.services.loadPdfFont(),
   ]);

@@ -3,7 +3,6 @@ import { vaultShareStrings } from '../../constants/i18n/vault-share';
 import type { DocumentSide, VaultRecord } from '../../domain/vault/document';
 import { formatNumericDate } from '../../utils/format-date';
 import type { SharedMimeType } from '../device/sharing';
-import { createDocumentPdf } from './document-pdf';
 import { readImage } from './read-documents';
 import type { Vault } from './vault';
 
@@ -47,6 +46,7 @@ async function createContent(
   const jpegImages = await Promise.all(images.map((item) => readImage(vault, record.keyId, item)));
   const text = getWatermarkText(request, language);
   const watermark = text ? { text, fontBytes: await vault.services.loadPdfFont() } : null;
+  const { createDocumentPdf } = await import('../pdf/pdf-writers');
   const bytes = await createDocumentPdf(jpegImages, watermark);
   return { name: `${baseName}.pdf`, mimeType: 'application/pdf', bytes };
 }

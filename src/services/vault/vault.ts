@@ -1,4 +1,5 @@
 import type { Database } from '../../storage/database';
+import { createTaskQueue, type TaskQueue } from '../../utils/task-queue';
 import type { AppServices } from '../app-services';
 import type { Session } from '../session';
 import { createKeyring, type Keyring } from './keyring';
@@ -9,19 +10,14 @@ export interface Vault {
   database: Database;
   keyring: Keyring;
   /** Serialises the operations that write rows, files, the key or reminders. Not reentrant. */
-  runExclusive<Result>(task: () => Promise<Result>): Promise<Result>;
+  runExclusive: TaskQueue;
 }
 
 export function createVault({ services, database }: Pick<Session, 'services' | 'database'>): Vault {
-  let lastTask: Promise<unknown> = Promise.resolve();
   return {
     services,
     database,
     keyring: createKeyring(services),
-    runExclusive(task) {
-      const result = lastTask.then(task);
-      lastTask = result.catch(() => undefined);
-      return result;
-    },
+    runExclusive: createTaskQueue(),
   };
 }

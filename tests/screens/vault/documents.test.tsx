@@ -15,8 +15,16 @@ import { addIdCard, chooseExpiryDate, takeFrontPhoto } from '../../support/vault
 
 const LABEL_FIELD = 'Label (optional)';
 const LEAD_TIME_FIELD = 'Reminder, in days before expiry';
-/** What the alerts request at launch and when notifications are allowed, on any screen. */
-const ALERT_SYNC_ROUTES = ['GET /departments', 'GET /alerts', 'PUT /pushRegistration'];
+/** What other features request after a launch, on any screen. */
+const BACKGROUND_ROUTES = [
+  'GET /departments',
+  'GET /alerts',
+  'GET /news',
+  'GET /procedures',
+  'GET /offices',
+  'GET /emergencyContacts',
+  'PUT /pushRegistration',
+];
 
 let phone;
 
@@ -242,7 +250,7 @@ describe('a document', () => {
     await screen.findByText('Your papers, close at hand');
 
     const requests = phone.api.listRequests();
-    expect(requests.filter(({ route }) => !ALERT_SYNC_ROUTES.includes(route))).toEqual([]);
+    expect(requests.filter(({ route }) => !BACKGROUND_ROUTES.includes(route))).toEqual([]);
   });
 });
 

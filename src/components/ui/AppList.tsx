@@ -1,0 +1,32 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, type ReactElement, type Ref } from 'react';
+import { useContentPadding } from '../../hooks/use-layout';
+
+/** By default, FlashList would insert a new first row above the viewport, out of sight. */
+const NO_POSITION_ANCHOR = { disabled: true };
+
+/** FlashList fills the first screen in batches, each a render and a layout; the default is 2 rows. */
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 5 };
+
+const DRAW_DISTANCE = 250;
+
+export interface AppListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** The virtualised list of a `Screen` that is not scrollable itself. */
+export function AppList<Item>(props: AppListProps<Item>): ReactElement {
+  // The first frame holds only the visible rows.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+      drawDistance={drawDistance}
+      overrideProps={FIRST_RENDER_OPTIONS}
+      contentContainerStyle={useContentPadding()}
+      {...props}
+    />
+  );
+}
