@@ -9,7 +9,7 @@ export const departmentCodeSchema = z
   .regex(/^(\d{1,3}|2[AB])$/, 'Expected a department code such as 38, 2A or 974')
   .transform((code) => code.padStart(2, '0'));
 
-export const departmentSchema = z.object({
+const departmentSchema = z.object({
   code: departmentCodeSchema,
   name: textSchema,
   active: z.boolean(),

@@ -147,7 +147,7 @@ export const marketingOptOutField: FormField = {
   label: 'Je refuse que mes données servent à la prospection commerciale',
 };
 
-export const signatureCityField: FormField = {
+const signatureCityField: FormField = {
   id: 'signature_city',
   type: 'name',
   label: 'Lieu de signature',

@@ -7,7 +7,6 @@ export const ALERT_SEVERITIES = ['info', 'yellow', 'orange', 'red'] as const;
 export const ALERT_HAZARDS = ['flood', 'snow', 'wind', 'storm', 'heat', 'fire'] as const;
 
 export const ALERT_HISTORY_DAY_COUNT = 30;
-export const DAY_MS = 86_400_000;
 
 export type AlertCategory = (typeof ALERT_CATEGORIES)[number];
 export type AlertSeverity = (typeof ALERT_SEVERITIES)[number];

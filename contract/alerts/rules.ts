@@ -1,4 +1,5 @@
-import { ALERT_HISTORY_DAY_COUNT, ALERT_SEVERITIES, DAY_MS, type AlertSeverity } from './constants';
+import { DAY_MS } from '../time';
+import { ALERT_HISTORY_DAY_COUNT, ALERT_SEVERITIES, type AlertSeverity } from './constants';
 import type { Alert } from './schema';
 
 /** `expired` alerts ended before the history period, and are listed nowhere. */

@@ -17,7 +17,7 @@ function findReferenceErrors({ when = [], unless = [] }: Conditional, scope: Que
 }
 
 /** Every state that answering the questions in order passes through, the empty one included. */
-export function listAnswerCombinations(
+function listAnswerCombinations(
   procedure: Procedure,
   caseAnswers: CaseAnswers = {},
 ): CaseAnswers[] {

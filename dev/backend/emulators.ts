@@ -10,7 +10,7 @@ import { DEV_SECRETS } from './environment';
 /** A Firebase project of its own, so that no development setting can reach a deploy. */
 const PROJECT_DIRECTORY = path.join(BUILD_DIRECTORY, `emulators-${PORTS.functions}`);
 const FUNCTIONS_DIRECTORY = path.join(PROJECT_DIRECTORY, 'functions');
-export const EMULATOR_LOG_PATH = path.join(PROJECT_DIRECTORY, 'emulators.log');
+const EMULATOR_LOG_PATH = path.join(PROJECT_DIRECTORY, 'emulators.log');
 
 function writeDotenvFile(fileName: string, values: Record<string, string>): void {
   const lines = Object.entries(values).map(([name, value]) => `${name}=${JSON.stringify(value)}`);

@@ -4,7 +4,7 @@ import { LOOPBACK_HOST } from '../ports';
 import { BUILD_DIRECTORY, EXPO_ENVIRONMENT, ROOT_DIRECTORY, runCommand } from '../scripts/script';
 import { startHttpServer } from '../stand-ins/stand-in';
 
-export const PREVIEW_DIRECTORY = path.join(BUILD_DIRECTORY, 'preview');
+const PREVIEW_DIRECTORY = path.join(BUILD_DIRECTORY, 'preview');
 
 export interface PreviewServer {
   url: string;

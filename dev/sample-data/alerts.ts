@@ -1,7 +1,7 @@
+import { HOUR_MS } from '@parvis/contract/time';
 import type { NewAlert } from '../../functions/src/alerts/input';
 import { publishAlert } from '../../functions/src/alerts/service';
 import type { CommandContext } from '../../functions/src/cli/command-context';
-import { HOUR_MS } from '../../functions/src/shared/rate-limit';
 
 /** Invented events. Their period is in hours from the start of the current hour. */
 type SampleAlert = Omit<NewAlert, 'department'> & { startHour: number; endHour: number };

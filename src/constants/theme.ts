@@ -1,7 +1,7 @@
 export type ToneName = 'blue' | 'red' | 'orange' | 'yellow' | 'green' | 'teal' | 'violet' | 'grey';
 
 /** A foreground colour and the tint that it is legible on. */
-export interface Tone {
+interface Tone {
   foreground: string;
   tint: string;
 }

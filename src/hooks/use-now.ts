@@ -1,7 +1,6 @@
+import { MINUTE_MS } from '@parvis/contract/time';
 import { useEffect, useState } from 'react';
 import { useOnForeground } from './use-foreground';
-
-const MINUTE_MS = 60_000;
 
 /** The current time, refreshed at the start of each minute and on return to the foreground. */
 export function useNow(): Date {

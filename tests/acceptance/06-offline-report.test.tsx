@@ -1,11 +1,10 @@
+import { DAY_MS } from '@parvis/contract/time';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { LOOPBACK_HOST, PORTS } from '../../dev/ports';
 import { formatTime } from '../../src/utils/format-date';
 import { createEmulatorPhone, launchApp, press } from '../support/app';
 import { fillForm, takePhoto } from '../support/reports/app';
 import { JPEG_BYTES } from '../support/reports/photo';
-
-const DAY_MS = 24 * 3_600_000;
 
 async function submitInAirplaneMode() {
   const phone = await createEmulatorPhone();

@@ -1,10 +1,9 @@
+import { HOUR_MS } from '@parvis/contract/time';
 import { commonStrings } from '../../../src/constants/i18n/common';
 import { reportFormStrings } from '../../../src/constants/i18n/report-form';
 import { reportStrings } from '../../../src/constants/i18n/reports';
 import { stubReportApi, submitReport } from '../reports/report-steps';
 import type { Tour } from '../tour';
-
-const HOUR_MS = 3_600_000;
 
 /** The states that an operator, a refusal or a spent quota bring about, against a stubbed API. */
 export const tour: Tour = async (app, capture) => {

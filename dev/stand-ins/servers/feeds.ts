@@ -1,10 +1,10 @@
+import { HOUR_MS } from '@parvis/contract/time';
 import { Router } from 'express';
 import { getFunctionsUrl, LOOPBACK_HOST, PORTS } from '../../ports';
 import { createFeedApp, type PublishedArticle, type SampleFeed } from '../feeds/feed-app';
 import { ISERE_ARTICLES, NATIONAL_ARTICLES, type SampleArticle } from '../feeds/sample-articles';
 import { startHttpServer, type Hosts, type StandIn } from '../stand-in';
 
-const HOUR_MS = 60 * 60_000;
 const SCHEDULE_INTERVAL_MS = 10 * 60_000;
 const NATIONAL_FEED_ID = 'ministry';
 

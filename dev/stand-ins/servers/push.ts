@@ -1,10 +1,10 @@
 import { hasAlertEnded } from '@parvis/contract/alerts/rules';
+import { HOUR_MS } from '@parvis/contract/time';
 import escapeHtml from 'escape-html';
 import { Router } from 'express';
 import { listAlerts } from '../../../functions/src/alerts/repository';
 import type { CommandContext } from '../../../functions/src/cli/command-context';
 import { runOperatorCommand } from '../../../functions/src/cli/program';
-import { HOUR_MS } from '../../../functions/src/shared/rate-limit';
 import { PORTS } from '../../ports';
 import { startPushGateway, type PushGateway } from '../push/push-gateway';
 import type { StandInModule } from '../stand-in';

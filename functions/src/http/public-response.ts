@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { gzipSync } from 'node:zlib';
 import { computeSha256 } from '../shared/hash';
 
-export const PUBLIC_CACHE_TTL_MS = 30_000;
+const PUBLIC_CACHE_TTL_MS = 30_000;
 const MAX_CACHED_RESPONSE_COUNT = 500;
 
 interface EncodedJson {
@@ -23,11 +23,6 @@ function sendEncodedJson(request: Request, response: Response, json: EncodedJson
   response.set({ ETag: json.etag, 'Cache-Control': 'public, no-cache' }).vary('Accept-Encoding');
   if (isGzipAccepted) response.set('Content-Encoding', 'gzip');
   response.type('json').send(isGzipAccepted ? json.gzippedBody : json.body);
-}
-
-/** Sends `data` with an ETag and gzip, uncached. */
-export function sendPublicJson(request: Request, response: Response, data: unknown): void {
-  sendEncodedJson(request, response, encodeJson(data));
 }
 
 export type MemoryCache<Value> = (key: string, load: () => Promise<Value>) => Promise<Value>;
@@ -55,7 +50,7 @@ export type CachedJsonSender = (
   load: () => Promise<unknown>,
 ) => Promise<void>;
 
-/** Like `sendPublicJson`, with the encoded response held in memory under `key`. */
+/** Sends what `load` returns with an ETag and gzip, and holds it in memory under `key`. */
 export function createCachedJsonSender(): CachedJsonSender {
   const readCache = createMemoryCache<EncodedJson>();
   return async (request, response, key, load) => {

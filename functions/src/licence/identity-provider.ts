@@ -1,10 +1,10 @@
+import { HOUR_MS } from '@parvis/contract/time';
 import * as logger from 'firebase-functions/logger';
 import * as oidc from 'openid-client';
 import { z } from 'zod';
 import { HttpError } from '../http/errors';
 import { createMemoryCache } from '../http/public-response';
 import { isLoopbackHost, secureUrlSchema } from '../shared/addresses';
-import { HOUR_MS } from '../shared/rate-limit';
 import { readSettings, type Environment } from '../shared/settings';
 
 const providerSettingsSchema = z.object({

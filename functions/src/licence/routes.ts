@@ -3,12 +3,13 @@ import {
   signInRequestSchema,
   tokenRequestSchema,
 } from '@parvis/contract/licence/schema';
+import { HOUR_MS } from '@parvis/contract/time';
 import { Router, type Request } from 'express';
 import type { ServerContext } from '../context';
 import { getClientNetwork, requireOwnerId } from '../http/client-identity';
 import { HttpError, parseInput } from '../http/errors';
 import { parseJsonBody } from '../http/json-body';
-import { consumeRateLimits, HOUR_MS } from '../shared/rate-limit';
+import { consumeRateLimits } from '../shared/rate-limit';
 import { claimPointsBalance, issueCustomToken } from './points-access';
 import { findLicenceStatus } from './registry';
 import { sendReturnPage } from './return-page';

@@ -1,4 +1,5 @@
-const DAY_MS = 86_400_000;
+import { DAY_MS } from '@parvis/contract/time';
+
 const HORIZON_DAY_COUNT = 366;
 
 /** date-holidays' state codes for the departments that have holidays of their own. */

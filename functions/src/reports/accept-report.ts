@@ -5,12 +5,13 @@ import {
 } from '@parvis/contract/reports/constants';
 import { computeDeadline } from '@parvis/contract/reports/rules';
 import type { ReportReceipt, ReportSubmission } from '@parvis/contract/reports/schema';
+import { HOUR_MS } from '@parvis/contract/time';
 import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import type { ServerContext } from '../context';
 import { getActiveDepartment } from '../departments/repository';
 import { HttpError } from '../http/errors';
-import { consumeRateLimits, HOUR_MS, type RateLimit } from '../shared/rate-limit';
+import { consumeRateLimits, type RateLimit } from '../shared/rate-limit';
 import { readSettings } from '../shared/settings';
 import { decodePhoto } from './photo';
 import { discardPhoto, stagePhoto } from './photo-store';

@@ -1,9 +1,10 @@
+import { HOUR_MS } from '@parvis/contract/time';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { ServerContext } from '../context';
 import { getDepartment } from '../departments/repository';
 import { sendMail } from '../shared/mailer';
-import { consumeRateLimits, HOUR_MS, refundRateLimits, type RateLimit } from '../shared/rate-limit';
+import { consumeRateLimits, refundRateLimits, type RateLimit } from '../shared/rate-limit';
 import { readSettings } from '../shared/settings';
 import { createDutyMessage } from './duty-message';
 import { readPhoto } from './photo-store';

@@ -6,7 +6,6 @@ import { HttpError } from '../http/errors';
 import { readSettings } from './settings';
 
 export const RATE_LIMIT_COLLECTION = 'rateLimits';
-export const HOUR_MS = 3_600_000;
 
 const settingsSchema = z.object({ HASH_SECRET: z.string().min(32) });
 

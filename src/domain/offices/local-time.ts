@@ -1,4 +1,4 @@
-const DAY_MS = 86_400_000;
+import { DAY_MS } from '@parvis/contract/time';
 
 /** A wall-clock reading in one time zone. */
 export interface LocalTime {

@@ -1,8 +1,7 @@
 import type { ReportCategory, ReportStatus } from '@parvis/contract/reports/constants';
 import type { ReportContent } from '@parvis/contract/reports/schema';
+import { HOUR_MS } from '@parvis/contract/time';
 import type { Coordinates } from '../distance';
-
-const HOUR_MS = 3_600_000;
 
 export const REPORT_PAGE_SIZE = 20;
 

@@ -1,6 +1,6 @@
-/** Calendar dates are `YYYY-MM-DD` strings: they name the same day in every time zone. */
+import { DAY_MS } from '@parvis/contract/time';
 
-const DAY_MS = 86_400_000;
+/** Calendar dates are `YYYY-MM-DD` strings: they name the same day in every time zone. */
 
 function formatUtcDate(timestamp: number): string {
   return new Date(timestamp).toISOString().slice(0, 10);

@@ -1,8 +1,8 @@
-import { DAY_MS } from '@parvis/contract/alerts/constants';
 import {
   pushRegistrationResponseSchema,
   type PushRegistration,
 } from '@parvis/contract/alerts/push';
+import { DAY_MS } from '@parvis/contract/time';
 import {
   deletePushConfirmation,
   findPushConfirmation,

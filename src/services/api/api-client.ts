@@ -6,7 +6,7 @@ import { ApiError } from './api-error';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-export interface ApiRequest {
+interface ApiRequest {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
   path: string;
   params?: Record<string, string | number | undefined>;

@@ -3,7 +3,7 @@ import * as SecureStore from 'expo-secure-store';
 /** A closed list, because the keychain cannot enumerate its keys for delete-all. */
 export const SECURE_KEYS = ['installationToken', 'vaultKey'] as const;
 
-export type SecureKey = (typeof SECURE_KEYS)[number];
+type SecureKey = (typeof SECURE_KEYS)[number];
 
 export interface SecureStorage {
   read(key: SecureKey): Promise<string | null>;

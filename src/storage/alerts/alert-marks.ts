@@ -1,4 +1,5 @@
-import { DAY_MS, type AlertSeverity } from '@parvis/contract/alerts/constants';
+import { type AlertSeverity } from '@parvis/contract/alerts/constants';
+import { DAY_MS } from '@parvis/contract/time';
 import type { AlertRead, AlertReads } from '../../domain/alerts/alert-list';
 import type { SqlExecutor } from '../database';
 

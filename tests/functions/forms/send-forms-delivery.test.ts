@@ -1,4 +1,5 @@
 import { SEND_FORMS_TIMEOUT_MS } from '@parvis/contract/forms/send-forms';
+import { HOUR_MS } from '@parvis/contract/time';
 import * as logger from 'firebase-functions/logger';
 import { once, EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -6,7 +7,6 @@ import { inspect } from 'node:util';
 import { REFUSED_DOMAIN } from '../../../dev/stand-ins/mail/smtp-server';
 import { DELIVERY_COLLECTION } from '../../../functions/src/forms/email/deliveries';
 import { MAX_SMTP_TIMEOUT_MS } from '../../../functions/src/shared/mailer';
-import { HOUR_MS } from '../../../functions/src/shared/rate-limit';
 import { startMailingServer } from '../../support/forms-email';
 import { createInstallationToken } from '../../support/server';
 

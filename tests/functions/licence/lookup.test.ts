@@ -1,7 +1,7 @@
+import { HOUR_MS } from '@parvis/contract/time';
 import * as logger from 'firebase-functions/logger';
 import { TEST_NEPH_RECORDS } from '../../../dev/stand-ins/licence/test-records';
 import { HOURLY_LIMITS } from '../../../functions/src/licence/routes';
-import { HOUR_MS } from '../../../functions/src/shared/rate-limit';
 import { startLicenceServer, startStubServer } from '../../support/licence/licence-server';
 import { createInstallationToken } from '../../support/server';
 

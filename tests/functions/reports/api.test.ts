@@ -1,8 +1,8 @@
 import { MAX_PHOTO_BYTE_COUNT, RETENTION_MS } from '@parvis/contract/reports/constants';
+import { HOUR_MS } from '@parvis/contract/time';
 import { randomUUID } from 'node:crypto';
 import { readPhoto } from '../../../functions/src/reports/photo-store';
 import { getReportReference } from '../../../functions/src/reports/repository';
-import { HOUR_MS } from '../../../functions/src/shared/rate-limit';
 import { createJpeg, JPEG_BYTES } from '../../support/reports/photo';
 import { createSubmission, START_TIME, startReportServer } from '../../support/reports/server';
 import { createInstallationToken } from '../../support/server';

@@ -1,6 +1,6 @@
+import { HOUR_MS } from '@parvis/contract/time';
 import fc from 'fast-check';
 import { computeSha256 } from '../../../functions/src/shared/hash';
-import { HOUR_MS } from '../../../functions/src/shared/rate-limit';
 import { createApiClient } from '../../../src/services/api/api-client';
 import { ApiError } from '../../../src/services/api/api-error';
 import {

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@parvis/contract/time';
 import * as logger from 'firebase-functions/logger';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -7,7 +8,6 @@ import {
   sendDueDutyMails,
   sendDutyMail,
 } from '../../../functions/src/reports/duty-mail';
-import { HOUR_MS } from '../../../functions/src/shared/rate-limit';
 import { JPEG_BYTES } from '../../support/reports/photo';
 import { START_TIME, startReportServer } from '../../support/reports/server';
 import { createTemporaryDirectory } from '../../support/temporary-directory';

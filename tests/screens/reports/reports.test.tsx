@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@parvis/contract/time';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renameSync } from 'node:fs';
 import path from 'node:path';
@@ -24,7 +25,6 @@ import {
 } from '../../support/reports/fixtures';
 import { JPEG_BYTES, PHOTO } from '../../support/reports/photo';
 
-const HOUR_MS = 3_600_000;
 const PHOTO_BASE64 = JPEG_BYTES.toString('base64');
 
 let phone;

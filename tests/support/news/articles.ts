@@ -1,4 +1,4 @@
-const HOUR_MS = 60 * 60_000;
+import { HOUR_MS } from '@parvis/contract/time';
 
 /** Article `number` of a list: a greater number is one hour older. */
 export function createArticle(number, changes = {}) {

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@parvis/contract/time';
 import { ApiError } from '../../../src/services/api/api-error';
 import { computeBackoffMs } from '../../../src/services/reports/report-sender';
 import { syncStatuses } from '../../../src/services/reports/sync-statuses';
@@ -5,8 +6,6 @@ import { deleteReport, enqueueReport, findReport } from '../../../src/storage/re
 import { createNewReport, createReceipt } from '../../support/reports/fixtures';
 import { launchSender } from '../../support/reports/sender';
 import { createTemporaryDirectory } from '../../support/temporary-directory';
-
-const MINUTE_MS = 60_000;
 
 let app;
 let directory;

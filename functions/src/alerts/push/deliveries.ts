@@ -1,9 +1,6 @@
-import {
-  ALERT_HISTORY_DAY_COUNT,
-  DAY_MS,
-  type AlertSeverity,
-} from '@parvis/contract/alerts/constants';
+import { ALERT_HISTORY_DAY_COUNT, type AlertSeverity } from '@parvis/contract/alerts/constants';
 import type { Alert } from '@parvis/contract/alerts/schema';
+import { DAY_MS } from '@parvis/contract/time';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../../context';
 

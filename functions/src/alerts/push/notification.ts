@@ -1,4 +1,4 @@
-import { DAY_MS, type AlertSeverity } from '@parvis/contract/alerts/constants';
+import { type AlertSeverity } from '@parvis/contract/alerts/constants';
 import type { PushData } from '@parvis/contract/alerts/push';
 import {
   getAlertChannelId,
@@ -6,6 +6,7 @@ import {
   getAlertPhase,
 } from '@parvis/contract/alerts/rules';
 import type { Alert } from '@parvis/contract/alerts/schema';
+import { DAY_MS } from '@parvis/contract/time';
 
 /** Keeps the payload well under the 4 KB that APNs and FCM accept. */
 const MAX_BODY_LENGTH = 300;

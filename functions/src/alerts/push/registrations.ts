@@ -1,10 +1,10 @@
-import { DAY_MS } from '@parvis/contract/alerts/constants';
 import type { PushDevice, PushRegistration } from '@parvis/contract/alerts/push';
 import type { Alert } from '@parvis/contract/alerts/schema';
+import { DAY_MS, HOUR_MS } from '@parvis/contract/time';
 import { FieldPath, type DocumentData, type Query } from 'firebase-admin/firestore';
 import type { ServerContext } from '../../context';
 import { computeSha256 } from '../../shared/hash';
-import { consumeRateLimits, HOUR_MS } from '../../shared/rate-limit';
+import { consumeRateLimits } from '../../shared/rate-limit';
 
 export const REGISTRATION_COLLECTION = 'pushRegistrations';
 export const REGISTRATION_LIFETIME_MS = 270 * DAY_MS;

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@parvis/contract/time';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -6,7 +7,6 @@ import { MailError, MAX_SMTP_TIMEOUT_MS } from '../../shared/mailer';
 import {
   computeKeyedHash,
   consumeRateLimits,
-  HOUR_MS,
   refundRateLimits,
   type RateLimit,
 } from '../../shared/rate-limit';

@@ -1,6 +1,7 @@
+import { HOUR_MS } from '@parvis/contract/time';
 import { randomInt } from 'node:crypto';
 import { z } from 'zod';
-import { HOUR_MS, type RateLimit } from '../../shared/rate-limit';
+import { type RateLimit } from '../../shared/rate-limit';
 import { readSettings, type Environment } from '../../shared/settings';
 
 const OVERALL_SHARD_COUNT = 20;

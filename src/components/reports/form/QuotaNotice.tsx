@@ -1,11 +1,10 @@
+import { MINUTE_MS } from '@parvis/contract/time';
 import type { ReactElement } from 'react';
 import { reportFormStrings } from '../../../constants/i18n/report-form';
 import type { Quota } from '../../../domain/reports/quota';
 import { useLanguage, useStrings } from '../../../hooks/use-strings';
 import { formatTime } from '../../../utils/format-date';
 import { Notice } from '../../ui/Notice';
-
-const MINUTE_MS = 60_000;
 
 export function QuotaNotice({ remainingCount, renewsAt }: Quota): ReactElement | null {
   const { quota } = useStrings(reportFormStrings);

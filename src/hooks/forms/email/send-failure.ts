@@ -1,7 +1,7 @@
 import { DELIVERY_UNCONFIRMED_CODE } from '@parvis/contract/forms/send-forms';
+import { MINUTE_MS } from '@parvis/contract/time';
 import { ApiError } from '../../../services/api/api-error';
 
-const MINUTE_MS = 60_000;
 const DEFAULT_RETRY_AFTER_SECONDS = 600;
 
 export type SendFailure =
