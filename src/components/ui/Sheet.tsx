@@ -4,7 +4,8 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,15 +37,19 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompact();
   const { close } = useStrings(commonStrings);
-  const handleBackPress = useEffectEvent(() => {
+  const dismissSheet = useEffectEvent(() => {
     onClose();
     return true;
   });
 
+  // A notification or a deep link can open another screen under the sheet.
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => dismissSheet()), [navigation]);
+
   useEffect(() => {
     Keyboard.dismiss();
     if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => dismissSheet());
     return () => subscription.remove();
   }, []);
 

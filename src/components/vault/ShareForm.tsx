@@ -3,7 +3,7 @@ import { vaultShareStrings } from '../../constants/i18n/vault-share';
 import { DOCUMENT_SIDES, type VaultRecord } from '../../domain/vault/document';
 import { useLanguage, useStrings } from '../../hooks/use-strings';
 import { useShareDocument } from '../../hooks/vault/use-share-document';
-import { getWatermarkText, type ShareRequest } from '../../services/vault/shared-files';
+import { getWatermarkText, type ShareRequest } from '../../services/vault/export-document';
 import { Button } from '../ui/Button';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListGroup } from '../ui/ListGroup';

@@ -3,7 +3,7 @@ import { vaultStrings } from '../../constants/i18n/vault';
 import { vaultShareStrings } from '../../constants/i18n/vault-share';
 import type { VaultRecord } from '../../domain/vault/document';
 import { UnreadableImageError } from '../../services/vault/read-documents';
-import { writeSharedFile, type ShareRequest } from '../../services/vault/shared-files';
+import { exportDocument, type ShareRequest } from '../../services/vault/export-document';
 import { showToast } from '../../stores/toast-store';
 import { useLanguage, useStrings } from '../use-strings';
 import { useVault } from './use-vault';
@@ -17,7 +17,7 @@ export function useShareDocument(
   const { failed } = useStrings(vaultShareStrings);
   return useMutation({
     async mutationFn(request) {
-      const { uri, mimeType } = await writeSharedFile(vault, record, request, language);
+      const { uri, mimeType } = await exportDocument(vault, record, request, language);
       await vault.services.sharing.shareFile(uri, mimeType);
     },
     onError(error) {

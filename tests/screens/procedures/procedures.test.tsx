@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createPhone, launchApp, press, restartApp, typeText } from '../../support/app';
 import { getProcedure } from '../../support/procedures';
 
@@ -159,6 +159,14 @@ describe('the detail', () => {
     expect(phone.links.openWebPage).toHaveBeenCalledWith(
       'https://rendezvouspasseport.ants.gouv.fr/',
     );
+  });
+
+  it('closes its sheet when a notification opens another screen', async () => {
+    const phone = await openRenewal();
+    await press('Recevoir le dossier par e-mail');
+    await screen.findByLabelText('Adresse e-mail');
+    await act(async () => phone.notifications.tapNotification('parvis://emergency'));
+    expect(screen.queryByLabelText('Adresse e-mail')).toBeNull();
   });
 
   it('explains a link to a procedure that does not exist', async () => {

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { PDFDocument } from 'pdf-lib';
-import { writeSharedFile } from '../../../src/services/vault/shared-files';
+import { exportDocument } from '../../../src/services/vault/export-document';
 import { saveDocument } from '../../../src/services/vault/write-documents';
 import { listRecords } from '../../../src/storage/vault/records';
 import { formatNumericDate } from '../../../src/utils/format-date';
@@ -15,7 +15,7 @@ let back;
 
 async function writeFile(request) {
   const [record] = await listRecords(vault.database);
-  return fileURLToPath((await writeSharedFile(vault, record, request, 'fr')).uri);
+  return fileURLToPath((await exportDocument(vault, record, request, 'fr')).uri);
 }
 
 /** Slanted text is extracted in fragments, so whitespace is removed. */

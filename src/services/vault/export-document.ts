@@ -3,10 +3,9 @@ import { vaultShareStrings } from '../../constants/i18n/vault-share';
 import type { DocumentSide, VaultRecord } from '../../domain/vault/document';
 import { formatNumericDate } from '../../utils/format-date';
 import type { SharedMimeType } from '../device/sharing';
+import { writeSharedFile } from '../shared-files';
 import { readImage } from './read-documents';
 import type { Vault } from './vault';
-
-const SHARED_DIRECTORY = 'shared';
 
 export interface ShareRequest {
   /** One side as a JPEG, or every side in one PDF. */
@@ -51,21 +50,13 @@ async function createContent(
   return { name: `${baseName}.pdf`, mimeType: 'application/pdf', bytes };
 }
 
-/** Each file has its own directory: the receiving app may still be reading an earlier one. */
-export async function writeSharedFile(
+/** Writes a decrypted copy for the share sheet. */
+export async function exportDocument(
   vault: Vault,
   record: VaultRecord,
   request: ShareRequest,
   language: Language,
 ): Promise<{ uri: string; mimeType: SharedMimeType }> {
-  const { cacheFiles, crypto } = vault.services;
   const { name, mimeType, bytes } = await createContent(vault, record, request, language);
-  const path = `${SHARED_DIRECTORY}/${crypto.createUuid()}/${name}`;
-  await cacheFiles.write(path, bytes);
-  return { uri: await cacheFiles.getUri(path), mimeType };
-}
-
-/** For the launch only: Android reads a shared file after the share sheet has closed. */
-export function purgeSharedFiles({ services }: Vault): Promise<void> {
-  return services.cacheFiles.removeDirectory(SHARED_DIRECTORY);
+  return { uri: await writeSharedFile(vault.services, name, bytes), mimeType };
 }
