@@ -40,12 +40,13 @@ export function AppShell({ Navigator }: AppShellProps): ReactElement {
         <PortalProvider>
           <Navigator onReady={finishLaunch} />
         </PortalProvider>
+        {/* Not deferred: a foreground push without a listener would be lost. */}
+        {isOnboardingComplete && <AlertTasks />}
       </IsRestoringProvider>
       <ToastHost />
       {isOnboardingComplete && !isLaunching && (
         <>
           <OfflineDataSync />
-          <AlertTasks />
           <ReportTasks />
           <VaultTasks />
         </>
