@@ -1,8 +1,8 @@
-import { errorBodySchema, INSTALLATION_TOKEN_HEADER } from '@parvis/contract/http';
-// Metro does not inline a default import, which would evaluate axios during the launch.
-import { create as createAxios, isAxiosError, isCancel, type AxiosResponse } from 'axios';
+import { INSTALLATION_TOKEN_HEADER } from '@parvis/contract/http';
+import type { AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
 import { ApiError } from './api-error';
+import { sendHttpRequest } from './http-request';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -33,23 +33,6 @@ interface ApiClientOptions {
   signal: AbortSignal;
 }
 
-function createApiError(error: unknown, path: string): unknown {
-  if (isCancel(error)) return new ApiError('aborted', `Request to ${path} was aborted`);
-  if (!isAxiosError(error)) return error;
-  if (!error.response) {
-    const kind = error.code === 'ETIMEDOUT' ? 'timeout' : 'network';
-    return new ApiError(kind, `Request to ${path} failed: ${kind}`);
-  }
-  const { status, data, headers } = error.response;
-  const bodyError = errorBodySchema.safeParse(data).data?.error;
-  return new ApiError('http', `Request to ${path} returned status ${status}`, {
-    status,
-    code: bodyError?.code,
-    field: bodyError?.field,
-    retryAfterSeconds: Number(headers['retry-after']) || undefined,
-  });
-}
-
 export function createApiClient(options: ApiClientOptions): ApiClient {
   async function sendRequest(
     request: ApiRequest,
@@ -59,21 +42,17 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     if (request.identifiesInstallation) {
       headers[INSTALLATION_TOKEN_HEADER] = await options.getInstallationToken();
     }
-    try {
-      return await createAxios().request({
-        url: `${options.apiUrl}/${request.path}`,
-        method: request.method ?? 'GET',
-        params: request.params,
-        data: request.body,
-        headers,
-        responseType,
-        timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
-        transitional: { clarifyTimeoutError: true },
-        signal: options.signal,
-      });
-    } catch (error) {
-      throw createApiError(error, request.path);
-    }
+    return sendHttpRequest(request.path, {
+      baseURL: options.apiUrl,
+      method: request.method ?? 'GET',
+      params: request.params,
+      data: request.body,
+      headers,
+      responseType,
+      timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+      signal: options.signal,
+      allowAbsoluteUrls: false,
+    });
   }
 
   return {

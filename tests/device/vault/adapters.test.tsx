@@ -107,7 +107,9 @@ describe('date picker', () => {
   it('opens the Android dialog once across renders', () => {
     jest.replaceProperty(Platform, 'OS', 'android');
 
-    render(<DeviceDatePicker {...props} />).rerender(<DeviceDatePicker {...props} onClose={jest.fn()} />);
+    render(<DeviceDatePicker {...props} />).rerender(
+      <DeviceDatePicker {...props} onClose={jest.fn()} />,
+    );
 
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
   });

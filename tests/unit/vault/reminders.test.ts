@@ -29,7 +29,11 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 it('names the type and date, and neither the label nor the number', async () => {
-  const id = await saveAndReconcile(null, { expiresOn: '2027-06-01', label: 'Inès', number: 'X4R' });
+  const id = await saveAndReconcile(null, {
+    expiresOn: '2027-06-01',
+    label: 'Inès',
+    number: 'X4R',
+  });
 
   expect([...notifications.scheduled.values()]).toEqual([
     {

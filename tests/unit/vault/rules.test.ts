@@ -9,7 +9,11 @@ import {
   getCalendarDate,
 } from '../../../src/domain/vault/calendar-date';
 import { createFormValues, documentFormSchema } from '../../../src/domain/vault/document-form';
-import { findChecklistMatch, getExpiryStatus, sortByUrgency } from '../../../src/domain/vault/expiry';
+import {
+  findChecklistMatch,
+  getExpiryStatus,
+  sortByUrgency,
+} from '../../../src/domain/vault/expiry';
 import { planReminder } from '../../../src/domain/vault/reminder';
 import {
   findNextRenewal,
@@ -82,7 +86,14 @@ describe('expiry', () => {
   });
 
   it('sorts by status, then by distance to today', () => {
-    const expectedDates = ['2027-01-01', '2020-01-01', '2027-01-11', '2027-02-01', '2030-01-01', null];
+    const expectedDates = [
+      '2027-01-01',
+      '2020-01-01',
+      '2027-01-11',
+      '2027-02-01',
+      '2030-01-01',
+      null,
+    ];
     const records = expectedDates.map((date) => buildRecord(date)).reverse();
 
     expect(sortByUrgency(records, NOW).map(({ expiresOn }) => expiresOn)).toEqual(expectedDates);
@@ -105,7 +116,9 @@ describe('planReminder', () => {
     ['tomorrow if that date is past', '2027-02-10', '2027-01-11T09:00', '2027-01-12T09:00'],
     ['today if it is not yet 09:00', '2027-02-10', '2027-01-11T08:59', '2027-01-11T09:00'],
   ])('chooses 09:00 on %s', (_name, expiresOn, now, expectedDate) => {
-    expect(planReminder(buildRecord(expiresOn), new Date(now)).date).toEqual(new Date(expectedDate));
+    expect(planReminder(buildRecord(expiresOn), new Date(now)).date).toEqual(
+      new Date(expectedDate),
+    );
   });
 
   it.each(['2027-01-10', '2027-01-11', null])('plans none at 10:00 for expiry %s', (expiresOn) => {

@@ -34,14 +34,20 @@ const readFront = ({ keyId, front }) => readImage(vault, keyId, front);
 
 beforeEach(async () => {
   vault = await createVaultFixture();
-  await saveDocument(vault, null, buildInput({ front: FRONT, back: BACK, label: LABEL, number: NUMBER }));
+  await saveDocument(
+    vault,
+    null,
+    buildInput({ front: FRONT, back: BACK, label: LABEL, number: NUMBER }),
+  );
   [document] = await listDocuments(vault);
   relaunchVault();
 });
 
 describe('encryption', () => {
   it('reads back the label and number', async () => {
-    expect(await listDocuments(vault)).toMatchObject([{ label: LABEL, number: NUMBER, problem: null }]);
+    expect(await listDocuments(vault)).toMatchObject([
+      { label: LABEL, number: NUMBER, problem: null },
+    ]);
   });
 
   it('stores no image, label or number in plaintext or base64, drafts included', async () => {
@@ -71,7 +77,10 @@ describe('damage', () => {
   it.each([
     ['truncated', (files) => files.write(document.front.path, new Uint8Array(5))],
     ['missing', (files) => files.remove(document.front.path)],
-    ['swapped', async (files) => files.write(document.front.path, await files.read(document.back.path))],
+    [
+      'swapped',
+      async (files) => files.write(document.front.path, await files.read(document.back.path)),
+    ],
   ])('reports a %s image as damaged', async (_name, damageFile) => {
     await damageFile(vault.services.documentFiles);
 
@@ -97,7 +106,9 @@ describe('the key', () => {
   });
 
   it('is not replaced when the keychain fails', async () => {
-    jest.spyOn(vault.services.secureStorage, 'read').mockRejectedValueOnce(new Error('Unavailable'));
+    jest
+      .spyOn(vault.services.secureStorage, 'read')
+      .mockRejectedValueOnce(new Error('Unavailable'));
 
     await expect(saveDocument(vault, null, buildInput())).rejects.toThrow('Unavailable');
 
@@ -141,7 +152,10 @@ describe('writing', () => {
   it('retains the previous version if the disk fills in mid-save', async () => {
     const { documentFiles } = vault.services;
     const { write } = documentFiles;
-    jest.spyOn(documentFiles, 'write').mockImplementationOnce(write).mockRejectedValueOnce(new Error('ENOSPC'));
+    jest
+      .spyOn(documentFiles, 'write')
+      .mockImplementationOnce(write)
+      .mockRejectedValueOnce(new Error('ENOSPC'));
 
     await expect(saveDocument(vault, document.id, replacement)).rejects.toThrow('ENOSPC');
 
