@@ -6,6 +6,11 @@ import { sizes, spacing } from '../constants/theme';
 import { useServices } from './use-session';
 
 const COMPACT_WIDTH = 290;
+const NARROW_WINDOW_WIDTH = 360;
+
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+}
 
 /** The window width divided by the font scale: how much text fits on a line. */
 export function useTextWidth(): number {

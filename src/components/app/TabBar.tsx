@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { commonStrings } from '../../constants/i18n/common';
 import { fontFamilies, radii, sizes, spacing } from '../../constants/theme';
 import { useUnreadAlertCount } from '../../hooks/alerts/use-unread-alert-count';
-import { useTabBarOffset } from '../../hooks/use-layout';
+import { useIsNarrow, useTabBarOffset } from '../../hooks/use-layout';
 import { useServices } from '../../hooks/use-session';
 import { useStrings } from '../../hooks/use-strings';
 import { createStylesHook, useTheme } from '../../hooks/use-theme';
@@ -24,15 +24,13 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Settings: 'settings',
 };
 
-const NARROW_WINDOW_WIDTH = 360;
-
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const { tabs, withUnreadCount } = useStrings(commonStrings);
   const { system } = useServices();
   const unreadAlertCount = useUnreadAlertCount();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrow();
 
   function selectTab({ key, name }: { key: string; name: string }): void {
     system.playSelectionHaptic();
@@ -70,7 +68,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               <AppText
                 allowFontScaling={false}
                 numberOfLines={1}
-                style={[styles.label, { color, fontSize: isNarrow ? 10 : 11, lineHeight: 14 }]}
+                style={[styles.label, { color, fontSize: isNarrow ? 9.5 : 11, lineHeight: 14 }]}
               >
                 {tabs[name]}
               </AppText>

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { alertColors, radii, sizes, spacing, type ToneName } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/use-layout';
 import { useTheme } from '../../hooks/use-theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+/** In a narrow window, a label this long needs the icon's room to stay on one line. */
+const LONG_LABEL_LENGTH = 24;
 
 export interface ButtonProps {
   label: string;
@@ -30,6 +34,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors, tones } = useTheme();
+  const hasRoomForIcon = !useIsNarrow() || label.length < LONG_LABEL_LENGTH;
   const { background, text } = {
     primary: { background: colors.primary, text: colors.onPrimary },
     danger: alertColors.red,
@@ -48,7 +53,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={text} aria-hidden />
       ) : (
-        icon && <Icon name={icon} color={text} size={20} />
+        icon && hasRoomForIcon && <Icon name={icon} color={text} size={20} />
       )}
       <AppText variant="bodyStrong" isCentered style={[styles.label, { color: text }]}>
         {label}

@@ -5,7 +5,7 @@ import { useSpring } from '../../hooks/use-spring';
 import { createStylesHook } from '../../hooks/use-theme';
 
 /** The share of an item's width that does not depend on its label, in characters. */
-const PADDING_WEIGHT = 8;
+const PADDING_WEIGHT = 5;
 
 /** The `flex` of an item over a `SlidingPill`: a longer label gets a wider item. */
 export function getLabelFlex(label: string): number {
