@@ -1,3 +1,4 @@
+import { collectConsoleErrors } from '../../dev/browser/layout-audit';
 import { setUpBrowser } from '../support/browser';
 
 const fixture = setUpBrowser();
@@ -19,4 +20,19 @@ it('keeps a checklist ticked on a fresh install after a reload', async () => {
 
   const checkbox = app.page.getByRole('checkbox', { name: 'Attestation d’hébergement' });
   expect(await checkbox.isChecked()).toBe(true);
+});
+
+it('raises no error while fast typing shrinks the list', async () => {
+  const app = await fixture.openApp();
+  await app.completeOnboarding();
+  const errors = collectConsoleErrors(app.page);
+  await app.tap('Rechercher une démarche');
+
+  for (const query of ['passeport de mon fils', 'carte grise perdue', 'renew student permit']) {
+    await app.page.getByRole('searchbox').clear();
+    await app.page.getByRole('searchbox').pressSequentially(query);
+  }
+  await app.waitForText('Titre de séjour étudiant');
+
+  expect(errors).toEqual([]);
 });

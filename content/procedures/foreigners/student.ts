@@ -27,6 +27,7 @@ export const studentPermit: Procedure = {
     'visa étudiant',
     'VLS-TS',
     'ANEF',
+    'renew',
     'études',
     'université',
     'student residence permit',

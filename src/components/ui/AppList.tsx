@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, type ReactElement, type Ref } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { useContentPadding } from '../../hooks/use-layout';
 
 /** By default, FlashList would insert a new first row above the viewport, out of sight. */
@@ -9,6 +10,21 @@ const NO_POSITION_ANCHOR = { disabled: true };
 const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 5 };
 
 const DRAW_DISTANCE = 250;
+
+/**
+ * A layout event can arrive after a search has removed or recycled its row, and FlashList then
+ * throws "index out of bounds". This cell sends each event to its current handler, if it has one.
+ */
+function Cell({ onLayout, ...viewProps }: ViewProps): ReactElement {
+  const currentHandler = useRef(onLayout);
+  useLayoutEffect(() => {
+    currentHandler.current = onLayout;
+    return () => {
+      currentHandler.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...viewProps} onLayout={(event) => currentHandler.current?.(event)} />;
+}
 
 export interface AppListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
@@ -23,6 +39,7 @@ export function AppList<Item>(props: AppListProps<Item>): ReactElement {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+      CellRendererComponent={Cell}
       drawDistance={drawDistance}
       overrideProps={FIRST_RENDER_OPTIONS}
       contentContainerStyle={useContentPadding()}

@@ -10,7 +10,12 @@ const STOP_WORDS = new Set(
 const MIN_FUZZY_TERM_LENGTH = 4;
 const MAX_EDIT_RATIO = 0.25;
 
-const SEARCH_OPTIONS: SearchOptions = { prefix: true, boost: { title: 4, keywords: 2 } };
+const SEARCH_OPTIONS: SearchOptions = {
+  prefix: true,
+  boost: { title: 4, keywords: 2 },
+  // A short title or a repeated keyword earns nothing, so equal matches keep the catalogue's order.
+  bm25: { k: 0, b: 0, d: 0.5 },
+};
 
 /** A mistyped Cerfa number is another form, so numbers must match exactly. */
 function getFuzziness(term: string): number | false {
@@ -50,7 +55,9 @@ export function searchProcedures(procedures: Procedure[], query: string): Proced
   const index = indexByCatalogue.get(procedures) ?? buildIndex(procedures);
   indexByCatalogue.set(procedures, index);
   for (const strategy of STRATEGIES) {
-    const results = index.search(query, strategy);
+    const results = index
+      .search(query, strategy)
+      .sort((first, second) => second.score - first.score || first.id - second.id);
     if (results.length > 0) return results.flatMap(({ id }) => procedures[id] ?? []);
   }
   return [];

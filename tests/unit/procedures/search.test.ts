@@ -17,6 +17,8 @@ it.each([
   ['15646*01', /^minor-exit-authorisation/],
   ["j'ai perdu mon permis", /^driving-licence-lost$/],
   ['renouveler passeport enfant', /^passport-minor-renewal$/],
+  ['passeport de mon fils', /^passport-minor-(first|renewal)$/],
+  ['passeport', /^passport-adult-renewal$/],
   ['vendre ma voiture', /^vehicle-sale$/],
   ['student residence permit', /^residence-permit-student$/],
 ])('ranks the right procedure first for "%s"', (query, expectedId) => {
