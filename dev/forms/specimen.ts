@@ -67,7 +67,7 @@ function drawAreas(page: PDFPage, placement: Placement): void {
   }
 }
 
-function overlaps([x, y, width, height]: Rectangle, other: Rectangle): boolean {
+function hasOverlap([x, y, width, height]: Rectangle, other: Rectangle): boolean {
   const [otherX, otherY, otherWidth, otherHeight] = other;
   const overlapsInX = x < otherX + otherWidth && otherX < x + width;
   return overlapsInX && y < otherY + otherHeight && otherY < y + height;
@@ -90,7 +90,7 @@ function drawLabels(
     const freeRectangle = (isTickBox ? sides.reverse() : sides.slice(0, 1))
       .filter((left) => left > PAGE_MARGIN && left + labelWidth < page.getWidth() - PAGE_MARGIN)
       .map((left): Rectangle => [left, y + 1, labelWidth, LABEL_SIZE])
-      .find((rectangle) => !occupiedRectangles.some((other) => overlaps(rectangle, other)));
+      .find((rectangle) => !occupiedRectangles.some((other) => hasOverlap(rectangle, other)));
     if (freeRectangle) occupiedRectangles.push(freeRectangle);
     const position = freeRectangle
       ? { x: freeRectangle[0], y: y + 2, size: LABEL_SIZE }

@@ -23,7 +23,7 @@ export function useTextFilter<Item>(
   );
   return useMemo(() => {
     if (!hasQuery) return items;
-    const words = normalizedQuery.split(' ');
-    return items.filter((_, index) => words.every((word) => texts[index]?.includes(word)));
+    const terms = normalizedQuery.split(' ');
+    return items.filter((_, index) => terms.every((term) => texts[index]?.includes(term)));
   }, [items, texts, normalizedQuery, hasQuery]);
 }

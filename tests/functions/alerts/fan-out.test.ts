@@ -46,7 +46,7 @@ async function registerDevices(count) {
   return tokens;
 }
 
-function deliver(alertId, severity = 'orange', options = OPTIONS) {
+function deliverAlert(alertId, severity = 'orange', options = OPTIONS) {
   return runDelivery(server.context, `${alertId}-${severity}`, options);
 }
 
@@ -67,7 +67,7 @@ describe('recipients', () => {
       'ends-at': '2099-01-01T00:00Z',
     });
 
-    await deliver(id, 'red');
+    await deliverAlert(id, 'red');
 
     expect(gateway.batches).toEqual([
       {
@@ -94,7 +94,7 @@ describe('recipients', () => {
   it.each([7, 8])('sends to each of %i registrations once, across pages', async (count) => {
     const tokens = await registerDevices(count);
 
-    await deliver(await publishAlert(server));
+    await deliverAlert(await publishAlert(server));
 
     expect(listSentTokens()).toEqual(tokens);
   });
@@ -104,7 +104,7 @@ describe('recipients', () => {
     await putRegistration(server, { token: 'road-token', categories: ['road'] }).expect(200);
     await putRegistration(server, { token: 'savoie-token', departmentCode: '73' }).expect(200);
 
-    await deliver(await publishAlert(server));
+    await deliverAlert(await publishAlert(server));
 
     expect(listSentTokens()).toEqual([]);
   });
@@ -113,7 +113,7 @@ describe('recipients', () => {
     await registerDevices(1);
     advanceServerTime(REGISTRATION_LIFETIME_MS);
 
-    await deliver(await publishAlert(server));
+    await deliverAlert(await publishAlert(server));
 
     expect(listSentTokens()).toEqual([]);
   });
@@ -124,7 +124,7 @@ describe('recipients', () => {
       await putRegistration(server).expect(200);
       await putRegistration(server).expect(200);
 
-      await deliver(await publishAlert(server), 'orange', { ...OPTIONS, pageSize });
+      await deliverAlert(await publishAlert(server), 'orange', { ...OPTIONS, pageSize });
 
       expect(listSentTokens()).toEqual(['device-token']);
     },
@@ -134,7 +134,7 @@ describe('recipients', () => {
     const [invalidToken, ...validTokens] = await registerDevices(3);
     gateway.invalidTokens.add(invalidToken);
 
-    await deliver(await publishAlert(server));
+    await deliverAlert(await publishAlert(server));
 
     expect(await listRegisteredTokens(server)).toEqual(validTokens);
   });
@@ -142,10 +142,10 @@ describe('recipients', () => {
   it('sends an escalation with the collapse id of the first push', async () => {
     await registerDevices(1);
     const id = await publishAlert(server);
-    await deliver(id);
+    await deliverAlert(id);
 
     await server.runOperator('alerts', 'update', id, '--severity=red');
-    await deliver(id, 'red');
+    await deliverAlert(id, 'red');
 
     expect(gateway.batches.map(({ notification }) => notification)).toMatchObject([
       { channelId: 'alerts-orange', collapseId: `alert-${id}` },
@@ -161,7 +161,7 @@ describe('recipients', () => {
     const id = await publishAlert(server);
     await server.runOperator('alerts', command, id, ...options);
 
-    await deliver(id);
+    await deliverAlert(id);
 
     expect(listSentTokens()).toEqual([]);
   });
@@ -172,9 +172,9 @@ describe('a trigger that fires again', () => {
     await registerDevices(1);
     const requests = await scriptGateway(() => ({ invalidTokens: [] }));
     const id = await publishAlert(server);
-    await deliver(id);
+    await deliverAlert(id);
 
-    await deliver(id);
+    await deliverAlert(id);
 
     expect(requests).toHaveLength(1);
   });
@@ -184,7 +184,7 @@ describe('a trigger that fires again', () => {
     const requests = await scriptGateway(() => ({ invalidTokens: [] }));
     const id = await publishAlert(server);
 
-    await Promise.allSettled([deliver(id), deliver(id)]);
+    await Promise.allSettled([deliverAlert(id), deliverAlert(id)]);
 
     expect(requests.flatMap((request) => request.tokens).sort()).toEqual(tokens);
   });
@@ -193,7 +193,7 @@ describe('a trigger that fires again', () => {
     const id = await publishAlert(server);
     await acquireLease(server.context, `${id}-orange`, 'other-invocation');
 
-    await expect(deliver(id)).rejects.toThrow('leased by another invocation');
+    await expect(deliverAlert(id)).rejects.toThrow('leased by another invocation');
   });
 
   it('takes over once the lease of a crashed invocation has ended', async () => {
@@ -202,7 +202,7 @@ describe('a trigger that fires again', () => {
     await acquireLease(server.context, `${id}-orange`, 'crashed-invocation');
     advanceServerTime(LEASE_DURATION_MS);
 
-    await deliver(id);
+    await deliverAlert(id);
 
     expect(listSentTokens()).toEqual(tokens);
   });
@@ -223,10 +223,10 @@ describe('a trigger that fires again', () => {
     const tokens = await registerDevices(5);
     const id = await publishAlert(server);
     const requests = await scriptGateway((count) => (count === 1 ? { invalidTokens: [] } : 503));
-    await expect(deliver(id, 'orange', options)).rejects.toThrow('status 503');
+    await expect(deliverAlert(id, 'orange', options)).rejects.toThrow('status 503');
     Object.assign(server.context.environment, gateway.settings);
 
-    await deliver(id, 'orange', options);
+    await deliverAlert(id, 'orange', options);
 
     expect(listSentTokens()).toEqual(tokens.filter((token) => !requests[0].tokens.includes(token)));
   });
@@ -241,7 +241,7 @@ describe('a failing gateway', () => {
         count === 1 ? failure : { invalidTokens: [] },
       );
 
-      await deliver(await publishAlert(server));
+      await deliverAlert(await publishAlert(server));
 
       expect(requests).toEqual([requests[0], requests[0]]);
     },
@@ -254,7 +254,7 @@ describe('a failing gateway', () => {
       retryTokens: count === 1 ? [tokens[0]] : [],
     }));
 
-    await deliver(await publishAlert(server));
+    await deliverAlert(await publishAlert(server));
 
     expect(requests.slice(1)).toMatchObject([{ tokens: [requests[0].tokens[0]] }]);
   });
@@ -266,7 +266,7 @@ describe('a failing gateway', () => {
       retryTokens: tokens,
     }));
 
-    await deliver(await publishAlert(server));
+    await deliverAlert(await publishAlert(server));
 
     expect(new Set(requests.map(({ key }) => key)).size).toBe(MAX_ATTEMPT_COUNT);
   });
@@ -275,7 +275,7 @@ describe('a failing gateway', () => {
     const [failingToken] = await registerDevices(5);
     await scriptGateway(() => ({ invalidTokens: [], retryTokens: [failingToken] }));
 
-    await deliver(await publishAlert(server));
+    await deliverAlert(await publishAlert(server));
 
     expect(await server.runOperator('alerts', 'list', '--department=38')).toContain(
       'orange push complete: 4 sent, 0 invalid, 1 failed',
@@ -286,7 +286,7 @@ describe('a failing gateway', () => {
     await registerDevices(1);
     delete server.context.environment.PUSH_GATEWAY_URL;
 
-    await expect(deliver(await publishAlert(server))).rejects.toThrow(
+    await expect(deliverAlert(await publishAlert(server))).rejects.toThrow(
       'PUSH_GATEWAY_URL is not set',
     );
   });

@@ -34,7 +34,7 @@ async function launchWithAlerts(alerts, path?, options = {}) {
   return phone;
 }
 
-async function disconnect(phone) {
+async function disconnectPhone(phone) {
   await phone.api.stop();
   await act(async () => phone.network.setOnline(false));
 }
@@ -247,7 +247,7 @@ describe('without a network', () => {
     setSystemTime('2027-01-11T22:15:00+01:00');
     const phone = await launchWithAlerts([FLOOD_ALERT], undefined, { settings: { theme: 'dark' } });
     await screen.findByText('Crue de l’Isère');
-    await disconnect(phone);
+    await disconnectPhone(phone);
     setSystemTime('2027-01-12T03:00:00+01:00');
     await restartApp(phone);
 
@@ -261,7 +261,7 @@ describe('without a network', () => {
 
   it('shows the flood advice for a tapped alert that was never synced', async () => {
     const phone = await createPhone();
-    await disconnect(phone);
+    await disconnectPhone(phone);
     phone.notifications.tapNotification('parvis://alerts/flood?topic=flood');
 
     await launchApp(phone);
@@ -273,7 +273,7 @@ describe('without a network', () => {
   it('never says "no alerts" from a stale cache', async () => {
     const phone = await launchWithAlerts([], 'alerts');
     await screen.findByText('Aucune alerte en cours');
-    await disconnect(phone);
+    await disconnectPhone(phone);
 
     await restartApp(phone, 'alerts');
 
@@ -298,7 +298,7 @@ describe('without a network', () => {
     setSystemTime('2027-01-11T22:59:59.500+01:00');
     const phone = await launchWithAlerts([{ ...FLOOD_ALERT, endsAt: '2027-01-11T22:00:00.000Z' }]);
     await screen.findByText('Crue de l’Isère');
-    await disconnect(phone);
+    await disconnectPhone(phone);
 
     jest.setSystemTime(new Date('2027-01-11T23:01:00+01:00'));
 
@@ -312,7 +312,7 @@ describe('without a network', () => {
     ['Sécurité publique', /^Suivez les ordres/],
   ])('opens the built-in advice for %s on a first launch', async (category, expectedText) => {
     const phone = await createPhone();
-    await disconnect(phone);
+    await disconnectPhone(phone);
     await launchApp(phone, 'alerts');
 
     await press(/^Les bons réflexes/);

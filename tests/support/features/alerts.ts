@@ -1,4 +1,4 @@
-function subscribe(listeners, listener) {
+function addListener(listeners, listener) {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
@@ -11,8 +11,8 @@ export function createTestAlertServices() {
     pushChannel: {
       register: jest.fn(async () => ({ token, platform: 'ios' })),
       unregister: jest.fn().mockResolvedValue(undefined),
-      onMessage: (listener) => subscribe(messageListeners, listener),
-      onToken: (listener) => subscribe(tokenListeners, listener),
+      onMessage: (listener) => addListener(messageListeners, listener),
+      onToken: (listener) => addListener(tokenListeners, listener),
       deliverMessage: (message) => messageListeners.forEach((listener) => listener(message)),
       rotateToken(newToken) {
         token = newToken;
