@@ -14,7 +14,7 @@ let requestJson;
 const createHttpError = (details) => new ApiError('http', 'Stubbed failure', details);
 const getReport = (localId) => findReport(app.database, localId);
 
-async function launchSender(options = {}) {
+async function launchTrackedSender(options = {}) {
   await app?.kill();
   app = await launchSender(directory, () => ({ requestJson }), options);
 }
@@ -30,7 +30,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   directory = createTemporaryDirectory();
   requestJson = jest.fn(async () => createReceipt());
-  await launchSender();
+  await launchTrackedSender();
 });
 
 afterEach(async () => {
@@ -52,7 +52,7 @@ it('sends a report once when triggers coincide', async () => {
 });
 
 it('makes no request while offline', async () => {
-  await launchSender({ isOnline: () => false });
+  await launchTrackedSender({ isOnline: () => false });
   await addReport();
   await app.sendQueue();
   expect(requestJson).not.toHaveBeenCalled();
@@ -143,7 +143,7 @@ describe('after a Retry-After of ten minutes', () => {
   });
 
   it('still waits after a restart', async () => {
-    await launchSender();
+    await launchTrackedSender();
     await app.sendQueue();
     await jest.advanceTimersByTimeAsync(9 * MINUTE_MS);
     expect(requestJson).not.toHaveBeenCalled();
