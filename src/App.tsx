@@ -1,16 +1,19 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppearanceProvider } from './components/app/AppearanceProvider';
 import { AppShell } from './components/app/AppShell';
 import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { SessionContext } from './hooks/use-session';
 import { useSessionLifecycle } from './hooks/use-session-lifecycle';
+import { LAUNCH_MODULES } from './navigation/launch-modules';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppServices } from './services/app-services';
+import { scheduleIdleTasks } from './utils/idle-tasks';
 
 function SessionRoot({ services }: { services: AppServices }): ReactElement | null {
   const session = useSessionLifecycle(services);
+  useEffect(() => scheduleIdleTasks(LAUNCH_MODULES), []);
   if (!session) return null;
   return (
     <SessionContext value={session}>

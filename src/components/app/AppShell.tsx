@@ -8,6 +8,7 @@ import { AlertTasks } from '../alerts/AlertTasks';
 import { ReportTasks } from '../reports/ReportTasks';
 import { VaultTasks } from '../vault/VaultTasks';
 import { AppearanceProvider } from './AppearanceProvider';
+import { ListPreloader } from './ListPreloader';
 import { OfflineDataSync } from './OfflineDataSync';
 import { ToastHost } from './ToastHost';
 
@@ -46,6 +47,7 @@ export function AppShell({ Navigator }: AppShellProps): ReactElement {
       <ToastHost />
       {isOnboardingComplete && !isLaunching && (
         <>
+          <ListPreloader />
           <OfflineDataSync />
           <ReportTasks />
           <VaultTasks />

@@ -30,24 +30,30 @@ function selectNewsList({ pages }: InfiniteData<NewsPage>): NewsList {
   return { articles: mergePages(pages), updatedAt: pages[0]?.fetchedAt ?? 0 };
 }
 
+/** Loads the saved list of `channel` into the query cache once, and returns whether it has. */
+export function useIsNewsRestored(channel: NewsChannel): boolean {
+  const session = useSession();
+  return useQuery({
+    queryKey: ['news', 'cache', channel],
+    queryFn: () => connectNewsCache(session, channel).then(() => true),
+    staleTime: 'static',
+  }).isFetched;
+}
+
 /**
  * The saved list, then the server's. A refresh requests every loaded page again, which is how a
  * withdrawn article leaves the phone. `isEnabled` is false until the saved list has been read.
  */
 export function useNewsList(channel: NewsChannel, options: RefreshOptions): NewsListQuery {
   const session = useSession();
-  const cacheConnection = useQuery({
-    queryKey: ['news', 'cache', channel],
-    queryFn: () => connectNewsCache(session, channel).then(() => true),
-    staleTime: 'static',
-  });
+  const isRestored = useIsNewsRestored(channel);
   return useInfiniteQuery({
     queryKey: getNewsListKey(channel),
     queryFn: ({ pageParam }) => fetchNewsPage(session.api, channel, pageParam),
     initialPageParam: FIRST_PAGE_CURSOR,
     getNextPageParam: getNextCursor,
     select: selectNewsList,
-    enabled: cacheConnection.isFetched,
+    enabled: isRestored,
     ...options,
   });
 }
