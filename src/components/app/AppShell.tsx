@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { IsRestoringProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { useQueryRefetchTriggers } from '../../hooks/use-connectivity';
@@ -10,6 +9,8 @@ import { VaultTasks } from '../vault/VaultTasks';
 import { AppearanceProvider } from './AppearanceProvider';
 import { ListPreloader } from './ListPreloader';
 import { OfflineDataSync } from './OfflineDataSync';
+import { SharedFileCleanup } from './SharedFileCleanup';
+import { SheetHost } from './SheetHost';
 import { ToastHost } from './ToastHost';
 
 interface AppShellProps {
@@ -38,9 +39,9 @@ export function AppShell({ Navigator }: AppShellProps): ReactElement {
       language={language === 'system' ? system.getLanguage() : language}
     >
       <IsRestoringProvider value={isLaunching}>
-        <PortalProvider>
+        <SheetHost>
           <Navigator onReady={finishLaunch} />
-        </PortalProvider>
+        </SheetHost>
         {/* Not deferred: a foreground push without a listener would be lost. */}
         {isOnboardingComplete && <AlertTasks />}
       </IsRestoringProvider>
@@ -50,6 +51,7 @@ export function AppShell({ Navigator }: AppShellProps): ReactElement {
           <ListPreloader />
           <OfflineDataSync />
           <ReportTasks />
+          <SharedFileCleanup />
           <VaultTasks />
         </>
       )}

@@ -14,7 +14,7 @@ import { AppText } from '../ui/AppText';
 import { CountBadge } from '../ui/CountBadge';
 import { Icon, type IconName } from '../ui/Icon';
 import { getLabelFlex, SlidingPill } from '../ui/SlidingPill';
-import { Touchable } from '../ui/Touchable';
+import { TAB_ROLE, Touchable } from '../ui/Touchable';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Home: 'home',
@@ -53,7 +53,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               aria-label={badgeCount > 0 ? withUnreadCount(tabs[name], badgeCount) : tabs[name]}
               accessibilityShowsLargeContentViewer

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { Animated } from 'react-native';
+import { Animated, Keyboard } from 'react-native';
 import { darkTheme, radii, sizes, spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useTabBarOffset } from '../../hooks/use-layout';
@@ -28,6 +28,8 @@ function Toast({ toast }: { toast: ToastMessage }): ReactElement {
 
   useEffect(() => {
     if (toast.kind === 'success') system.playSuccessHaptic();
+    // The keyboard would cover the toast, and a failure must not go unseen.
+    if (toast.kind === 'error') Keyboard.dismiss();
     const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast, system]);

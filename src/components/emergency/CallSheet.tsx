@@ -12,9 +12,9 @@ import { commonStrings } from '../../constants/i18n/common';
 import { emergencyStrings } from '../../constants/i18n/emergency';
 import { locationStrings } from '../../constants/i18n/location';
 import { useOpenDirections } from '../../hooks/use-directions';
+import { usePosition } from '../../hooks/use-position';
 import { useServices } from '../../hooks/use-session';
 import { useLanguage, useStrings } from '../../hooks/use-strings';
-import type { Position } from '../../services/device/location';
 import { createCallUrl, createSmsUrl } from '../../utils/app-urls';
 import { formatPositionForSms } from '../../utils/format-location';
 import { Button } from '../ui/Button';
@@ -29,13 +29,11 @@ type Line = Pick<NationalNumber, 'phone' | 'channel'>;
 
 interface CallSheetProps {
   target: CallTarget;
-  /** Prefills an SMS. */
-  position?: Position | null;
   onClose: () => void;
 }
 
 interface ActionProps {
-  onDial: (line: Line) => void;
+  onDial: (line: Line, url: string) => void;
 }
 
 /** Red is kept for the emergency numbers. */
@@ -44,7 +42,7 @@ function CallButton({ phone, onDial }: ActionProps & { phone: string }): ReactEl
   const isEmergency = [EUROPEAN_NUMBER, ...PRIMARY_NUMBERS].some(
     (number) => number.phone === phone,
   );
-  const onPress = (): void => onDial({ phone, channel: 'voice' });
+  const onPress = (): void => onDial({ phone, channel: 'voice' }, createCallUrl(phone));
   return (
     <Button
       variant={isEmergency ? 'danger' : 'primary'}
@@ -55,24 +53,30 @@ function CallButton({ phone, onDial }: ActionProps & { phone: string }): ReactEl
   );
 }
 
-function NationalActions({
-  number,
-  hasPosition,
-  onDial,
-}: ActionProps & { number: NationalNumber; hasPosition: boolean }): ReactElement {
+/** Mounting it locates the phone again if the last position is stale. */
+function SmsActions({ phone, onDial }: ActionProps & { phone: string }): ReactElement {
   const strings = useStrings(emergencyStrings).call;
-  if (number.channel === 'voice') return <CallButton phone={number.phone} onDial={onDial} />;
+  const { position } = usePosition();
+  const body = position ? strings.smsBody(formatPositionForSms(position)) : '';
   return (
     <>
-      <Notice icon="sms" text={hasPosition ? strings.smsOnlyWithPosition : strings.smsOnly} />
+      <Notice icon="sms" text={position ? strings.smsOnlyWithPosition : strings.smsOnly} />
       <Button
         variant="danger"
         icon="sms"
-        label={strings.confirmSms(number.phone)}
-        onPress={() => onDial(number)}
+        label={strings.confirmSms(phone)}
+        onPress={() => onDial({ phone, channel: 'sms' }, createSmsUrl(phone, body, Platform.OS))}
       />
     </>
   );
+}
+
+function NationalActions({
+  number,
+  onDial,
+}: ActionProps & { number: NationalNumber }): ReactElement {
+  const Actions = number.channel === 'sms' ? SmsActions : CallButton;
+  return <Actions phone={number.phone} onDial={onDial} />;
 }
 
 /** A centre's own line may go unanswered, so its national number is offered beside it. */
@@ -112,18 +116,15 @@ function CentreActions({
 }
 
 /** The confirmation before a call or an SMS. */
-export function CallSheet({ target, position, onClose }: CallSheetProps): ReactElement {
+export function CallSheet({ target, onClose }: CallSheetProps): ReactElement {
   const language = useLanguage();
-  const { smsBody } = useStrings(emergencyStrings).call;
   const { cancel } = useStrings(commonStrings);
   const { links } = useServices();
   const [failedLine, setFailedLine] = useState<Line | null>(null);
   if (failedLine) return <CopyNumberSheet {...failedLine} onClose={onClose} />;
 
-  function dialLine({ phone, channel }: Line): void {
-    const body = position ? smsBody(formatPositionForSms(position)) : '';
-    const url = channel === 'sms' ? createSmsUrl(phone, body, Platform.OS) : createCallUrl(phone);
-    links.openUrl(url).then(onClose, () => setFailedLine({ phone, channel }));
+  function dialLine(line: Line, url: string): void {
+    links.openUrl(url).then(onClose, () => setFailedLine(line));
   }
 
   const isNational = 'texts' in target;
@@ -134,7 +135,7 @@ export function CallSheet({ target, position, onClose }: CallSheetProps): ReactE
     <Sheet title={name} subtitle={detail} onClose={onClose}>
       <NumberDisplay phone={target.phone} />
       {isNational ? (
-        <NationalActions number={target} hasPosition={Boolean(position)} onDial={dialLine} />
+        <NationalActions number={target} onDial={dialLine} />
       ) : (
         <CentreActions centre={target} onDial={dialLine} />
       )}

@@ -1,10 +1,11 @@
 import type { FormField, FormSection, FormValues } from '@parvis/contract/forms/definition';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { DraftEditor } from '../../hooks/forms/use-draft-editor';
 import { useSectionForm } from '../../hooks/forms/use-section-form';
+import { useFieldScroll } from '../../hooks/use-field-scroll';
 import { Card } from '../ui/Card';
 import { CheckboxInput, ChoiceInput } from './ChoiceInputs';
 import { ReuseOffer } from './ReuseOffer';
@@ -23,17 +24,12 @@ function isTextField(field: FormField | undefined): boolean {
 
 export function SectionStep({ editor, section }: SectionStepProps): ReactElement {
   const { form, fields } = useSectionForm(editor, section.id);
-  const scrollRef = useRef<ScrollView>(null);
-  const cardOffsetRef = useRef(0);
-  const fieldOffsetsRef = useRef(new Map<string, number>());
+  const { scrollRef, recordLayout, recordParentLayout, recordFocus, scrollToField } =
+    useFieldScroll<string>();
 
   function scrollToFirstError(errors: FieldErrors<FormValues>): void {
     const invalidField = fields.find(({ id }) => id in errors);
-    const fieldOffset = fieldOffsetsRef.current.get(invalidField?.id ?? '') ?? 0;
-    scrollRef.current?.scrollTo({
-      y: cardOffsetRef.current + fieldOffset - spacing.lg,
-      animated: false,
-    });
+    if (invalidField) scrollToField(invalidField.id);
   }
 
   function openNextStep(): void {
@@ -51,7 +47,14 @@ export function SectionStep({ editor, section }: SectionStepProps): ReactElement
     if (field.type === 'choice') return <ChoiceInput form={form} field={field} />;
     if (field.type === 'checkbox') return <CheckboxInput form={form} field={field} />;
     const nextFieldId = isTextField(nextField) ? nextField?.id : undefined;
-    return <TextValueInput form={form} field={field} nextFieldId={nextFieldId} />;
+    return (
+      <TextValueInput
+        form={form}
+        field={field}
+        nextFieldId={nextFieldId}
+        onFocus={() => recordFocus(field.id)}
+      />
+    );
   }
 
   return (
@@ -63,15 +66,10 @@ export function SectionStep({ editor, section }: SectionStepProps): ReactElement
       footer={<SectionFooter editor={editor} onContinue={submitSection} />}
     >
       {section.subject && <ReuseOffer editor={editor} subject={section.subject} form={form} />}
-      <View onLayout={({ nativeEvent }) => (cardOffsetRef.current = nativeEvent.layout.y)}>
+      <View onLayout={recordParentLayout}>
         <Card style={styles.card}>
           {fields.map((field, index) => (
-            <View
-              key={field.id}
-              onLayout={({ nativeEvent }) =>
-                fieldOffsetsRef.current.set(field.id, nativeEvent.layout.y)
-              }
-            >
+            <View key={field.id} onLayout={(event) => recordLayout(field.id, event)}>
               {renderInput(field, fields[index + 1])}
             </View>
           ))}

@@ -12,9 +12,15 @@ interface TextValueInputProps {
   field: TextFormField;
   /** The field that the keyboard's return key moves to. */
   nextFieldId: string | undefined;
+  onFocus: () => void;
 }
 
-export function TextValueInput({ form, field, nextFieldId }: TextValueInputProps): ReactElement {
+export function TextValueInput({
+  form,
+  field,
+  nextFieldId,
+  onFocus,
+}: TextValueInputProps): ReactElement {
   const { withOptional, placeholders } = useStrings(formStrings);
   const placeholdersByType: Partial<Record<string, string>> = placeholders;
   const {
@@ -39,6 +45,7 @@ export function TextValueInput({ form, field, nextFieldId }: TextValueInputProps
       placeholder={placeholdersByType[field.type]}
       value={value}
       onChangeText={onChange}
+      onFocus={onFocus}
       onBlur={handleBlur}
       returnKeyType={nextFieldId ? 'next' : 'done'}
       submitBehavior={nextFieldId ? 'submit' : 'blurAndSubmit'}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { licenceStrings } from '../../constants/i18n/licence';
 import { spacing } from '../../constants/theme';
 import { useLookupForm } from '../../hooks/licence/use-lookup-form';
+import type { FieldScroll } from '../../hooks/use-field-scroll';
 import { useLinks } from '../../hooks/use-links';
 import { useStrings } from '../../hooks/use-strings';
 import type { LicenceLookup } from '../../storage/licence/licence-records';
@@ -15,22 +16,27 @@ import { ProblemNotice } from './ProblemNotice';
 
 const NEPH_RECOVERY_URL = 'https://www.service-public.gouv.fr/particuliers/vosdroits/R70625';
 
-interface LookupSectionProps extends Pick<ViewProps, 'onLayout'> {
+/** The scroll offset is clamped to the content's height, which a look-up's result increases. */
+const RESULT_LAYOUT_DELAY_MS = 100;
+
+interface LookupSectionProps {
   lookup: LicenceLookup | null;
-  onSettled: () => void;
+  fieldScroll: FieldScroll<'lookup'>;
 }
 
-export function LookupSection({ lookup, onLayout, onSettled }: LookupSectionProps): ReactElement {
+export function LookupSection({ lookup, fieldScroll }: LookupSectionProps): ReactElement {
   const { lookup: strings } = useStrings(licenceStrings);
   const { openWebPage } = useLinks();
-  const form = useLookupForm(lookup?.nephNumber ?? '', onSettled);
+  const form = useLookupForm(lookup?.nephNumber ?? '', () => {
+    setTimeout(() => fieldScroll.scrollToField('lookup'), RESULT_LAYOUT_DELAY_MS);
+  });
   const recoveryAction = {
     label: strings.recoverNeph,
     onPress: () => openWebPage(NEPH_RECOVERY_URL),
   };
 
   return (
-    <View style={styles.section} onLayout={onLayout}>
+    <View style={styles.section} onLayout={(event) => fieldScroll.recordLayout('lookup', event)}>
       <SectionHeader title={strings.title} />
       <Card>
         <TextField
@@ -39,6 +45,7 @@ export function LookupSection({ lookup, onLayout, onSettled }: LookupSectionProp
           error={form.nephError}
           value={form.neph}
           onChangeText={form.changeNeph}
+          onFocus={() => fieldScroll.recordFocus('lookup')}
           onSubmitEditing={form.submitLookup}
           keyboardType="numbers-and-punctuation"
           returnKeyType="search"

@@ -16,7 +16,12 @@ export function OlderArticlesFooter({ query }: { query: NewsListQuery }): ReactE
 
   if (query.isFetchingNextPage) {
     return (
-      <ActivityIndicator color={colors.primary} aria-label={older.loading} style={styles.footer} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={older.loading}
+        color={colors.primary}
+        style={styles.footer}
+      />
     );
   }
   if (!query.hasNextPage) {

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/use-theme';
 import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { TAB_ROLE, Touchable } from './Touchable';
 
 export interface SelectorProps<Value extends string> {
   options: { value: Value; label: string }[];
@@ -32,7 +32,7 @@ export function FilterChips<Value extends string>({
         return (
           <Touchable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             hitSlop={spacing.xs}
             onPress={() => onChange(option.value)}

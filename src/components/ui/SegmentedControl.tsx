@@ -6,7 +6,7 @@ import { createStylesHook } from '../../hooks/use-theme';
 import { AppText } from './AppText';
 import { FilterChips, type SelectorProps } from './FilterChips';
 import { getLabelFlex, SlidingPill } from './SlidingPill';
-import { Touchable } from './Touchable';
+import { TAB_ROLE, Touchable } from './Touchable';
 
 export function SegmentedControl<Value extends string>(props: SelectorProps<Value>): ReactElement {
   const { options, value, onChange } = props;
@@ -21,7 +21,7 @@ export function SegmentedControl<Value extends string>(props: SelectorProps<Valu
         {options.map((option, index) => (
           <Touchable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={index === selectedIndex}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}

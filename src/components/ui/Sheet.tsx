@@ -2,6 +2,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { NavigationContext } from '@react-navigation/native';
@@ -14,6 +15,7 @@ import { radii, sizes, spacing } from '../../constants/theme';
 import { useIsCompact } from '../../hooks/use-layout';
 import { useStrings } from '../../hooks/use-strings';
 import { createStylesHook } from '../../hooks/use-theme';
+import { registerOpenSheet } from '../../stores/sheet-store';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -31,6 +33,15 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+/** The library's own background and handle are screen reader stops with English labels. */
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
 /** A bottom sheet above the tab bar, open for as long as it is mounted. */
 export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
@@ -41,6 +52,8 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
     onClose();
     return true;
   });
+
+  useEffect(() => registerOpenSheet(), []);
 
   // A notification or a deep link can open another screen under the sheet.
   const navigation = use(NavigationContext);
@@ -69,8 +82,8 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
           topInset={insets.top + spacing.sm}
           onClose={onClose}
           backdropComponent={Backdrop}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
+          backgroundComponent={Background}
+          handleComponent={Handle}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
@@ -97,8 +110,15 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  background: { backgroundColor: colors.surface, borderRadius: radii.hero },
-  handle: { width: 44, backgroundColor: colors.inputBorder },
+  background: { backgroundColor: colors.surface, borderRadius: radii.hero, pointerEvents: 'none' },
+  handle: {
+    alignSelf: 'center',
+    width: 44,
+    height: 4,
+    margin: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.inputBorder,
+  },
   content: { gap: spacing.md, paddingHorizontal: sizes.gutter + spacing.xs },
   header: { flexDirection: 'row', gap: spacing.sm },
   titles: { flex: 1, justifyContent: 'center', gap: 2 },

@@ -15,7 +15,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       {...rowProps}
       accessory={
         <Switch
-          aria-label={rowProps.title}
+          // Switch passes `aria-label` to the native view untranslated, where it has no effect.
+          accessibilityLabel={rowProps.title}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colors.inputBorder, true: colors.primary }}

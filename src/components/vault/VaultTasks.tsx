@@ -6,7 +6,6 @@ import { useLockStore } from '../../hooks/vault/use-lock-store';
 import { useReconcileReminders } from '../../hooks/vault/use-reconcile-reminders';
 import { useVault } from '../../hooks/vault/use-vault';
 import { recoverDraftPhoto } from '../../services/vault/drafts';
-import { purgeSharedFiles } from '../../services/shared-files';
 import { removeOrphanedImages } from '../../services/vault/write-documents';
 import { reportError } from '../../utils/report-error';
 
@@ -24,7 +23,6 @@ export function VaultTasks(): null {
   }, [lockStore]);
 
   useEffect(() => {
-    purgeSharedFiles(vault.services).catch(reportError);
     recoverDraftPhoto(vault).catch(reportError);
     removeOrphanedImages(vault).catch(reportError);
   }, [vault]);

@@ -39,7 +39,6 @@ function NumberLists({ onSelect }: NumberListsProps): ReactElement {
 
 export function EmergencyScreen(): ReactElement {
   const { title } = useStrings(emergencyStrings);
-  const { position } = usePosition();
   const [target, setTarget] = useState<CallTarget | null>(null);
   // The five main numbers make the first frame alone: no list, request or schema delays them.
   const isPastFirstFrame = useDeferredValue(true, false);
@@ -47,7 +46,7 @@ export function EmergencyScreen(): ReactElement {
     <Screen title={title}>
       <PrimaryNumbers onSelect={setTarget} />
       {isPastFirstFrame && <NumberLists onSelect={setTarget} />}
-      {target && <CallSheet target={target} position={position} onClose={() => setTarget(null)} />}
+      {target && <CallSheet target={target} onClose={() => setTarget(null)} />}
     </Screen>
   );
 }

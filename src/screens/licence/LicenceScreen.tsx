@@ -6,25 +6,21 @@ import { LoadErrorState } from '../../components/ui/LoadErrorState';
 import { Screen } from '../../components/ui/Screen';
 import { licenceStrings } from '../../constants/i18n/licence';
 import { useLicenceRecords } from '../../hooks/licence/use-licence-records';
-import { useSectionScroll } from '../../hooks/licence/use-section-scroll';
+import { useFieldScroll } from '../../hooks/use-field-scroll';
 import { useStrings } from '../../hooks/use-strings';
 
 export function LicenceScreen(): ReactElement {
   const { title } = useStrings(licenceStrings);
   const { data: records, isPending, isError, refetch } = useLicenceRecords();
-  const { scrollRef, handleSectionLayout, revealSection } = useSectionScroll();
+  const fieldScroll = useFieldScroll<'lookup'>();
   return (
-    <Screen title={title} scrollRef={scrollRef}>
+    <Screen title={title} scrollRef={fieldScroll.scrollRef}>
       {isPending && <LicenceSkeleton />}
       {isError && <LoadErrorState onRetry={() => void refetch()} />}
       {records && (
         <>
           <PointsSection balance={records.balance} />
-          <LookupSection
-            lookup={records.lookup}
-            onLayout={handleSectionLayout}
-            onSettled={revealSection}
-          />
+          <LookupSection lookup={records.lookup} fieldScroll={fieldScroll} />
         </>
       )}
     </Screen>

@@ -1,4 +1,4 @@
-import { isOpen } from '@parvis/contract/reports/rules';
+import { isOpen, isOverdue } from '@parvis/contract/reports/rules';
 import type { ReactElement } from 'react';
 import { DeleteReportButton } from '../../components/reports/DeleteReportButton';
 import { MissingReportState } from '../../components/reports/MissingReportState';
@@ -37,6 +37,8 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
     );
   }
 
+  // An overdue report may never be closed, and must not stay on the phone for ever.
+  const isDeletable = !isOpen(report.status) || isOverdue(report, now);
   const pin = getPin(report);
   const statusNotice = <StatusNotice report={report} now={now} />;
   const openForm = (): void => navigation.navigate('ReportForm', { refusedId: localId });
@@ -44,7 +46,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
     <Screen
       title={detail.title}
       onRefresh={refresh}
-      headerAction={!isOpen(report.status) && <DeleteReportButton report={report} />}
+      headerAction={isDeletable && <DeleteReportButton report={report} />}
       footer={report.refusal && <Button icon="edit" label={edit} onPress={openForm} />}
     >
       {isOpen(report.status) && <SyncNotice query={syncQuery} />}

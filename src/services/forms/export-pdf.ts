@@ -9,7 +9,7 @@ export async function exportPdf(
   action: PdfAction,
   file: PdfFile,
 ): Promise<void> {
-  const uri = await writeSharedFile(services, file.filename, file.bytes);
+  const uri = await writeSharedFile(services, 'forms', file.filename, file.bytes);
   if (action === 'open') return services.openPdf(uri);
   if (action === 'print') return services.sharing.printPdf(uri);
   return services.sharing.shareFile(uri, 'application/pdf');

@@ -58,5 +58,5 @@ export async function exportDocument(
   language: Language,
 ): Promise<{ uri: string; mimeType: SharedMimeType }> {
   const { name, mimeType, bytes } = await createContent(vault, record, request, language);
-  return { uri: await writeSharedFile(vault.services, name, bytes), mimeType };
+  return { uri: await writeSharedFile(vault.services, record.id, name, bytes), mimeType };
 }

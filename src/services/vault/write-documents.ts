@@ -3,6 +3,7 @@ import { listImagePaths, type StoredImage, type VaultRecord } from '../../domain
 import type { DocumentInput } from '../../domain/vault/document-form';
 import { deleteRecord, findRecord, listRecords, saveRecord } from '../../storage/vault/records';
 import { reportError } from '../../utils/report-error';
+import { removeSharedFiles } from '../shared-files';
 import { encryptJson, type VaultKey } from './keyring';
 import type { Vault } from './vault';
 
@@ -88,6 +89,7 @@ export function saveDocument(vault: Vault, id: string | null, input: DocumentInp
 export function deleteDocument(vault: Vault, id: string): Promise<void> {
   return vault.runExclusive(async () => {
     await deleteRecord(vault.database, id);
+    await removeSharedFiles(vault.services, id).catch(reportError);
     await removeUnreferencedImages(vault).catch(reportError);
   });
 }

@@ -19,9 +19,9 @@ interface DraftStoreState {
   /** Opens a section from the review, which the next and previous steps then lead back to. */
   reviseSection(sectionId: string): void;
   openNextStep(): void;
-  /** Returns false on the first step. */
+  /** Returns false on the first step, and on the review of a draft that opened there. */
   openPreviousStep(): boolean;
-  /** Writes the whole draft, so it also makes up for earlier failures. */
+  /** Writes the whole draft, so it also retries failed writes. */
   save(): void;
 }
 
@@ -35,6 +35,8 @@ export function createDraftStore(
 ): DraftStore {
   return createStore<DraftStoreState>((setState, getState) => {
     let isRevising = false;
+    // Going back from a finished draft leaves the form: each earlier step would be saved.
+    const isFinishedOnOpen = initialState.draft.stepId === REVIEW_STEP_ID;
 
     function save(): void {
       saveDraft(database, getState().draft).then(
@@ -78,6 +80,7 @@ export function createDraftStore(
         openStep(stepId ?? REVIEW_STEP_ID);
       },
       openPreviousStep() {
+        if (isFinishedOnOpen && getState().draft.stepId === REVIEW_STEP_ID) return false;
         const stepId = isRevising ? REVIEW_STEP_ID : findAdjacentStepId(-1);
         if (stepId) openStep(stepId);
         return stepId !== undefined;

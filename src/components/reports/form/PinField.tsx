@@ -15,6 +15,9 @@ import { Notice } from '../../ui/Notice';
 
 const MAP_HEIGHT = 180;
 
+/** The "approximate location" permission gives fixes that are kilometres off. */
+const MAX_PRECISE_ACCURACY_METERS = 100;
+
 interface PinFieldProps {
   pin: Coordinates | null;
   onChange: (pin: Coordinates | null) => void;
@@ -51,6 +54,8 @@ export function PinField({ pin, onChange, locatesOnMount }: PinFieldProps): Reac
   }, [position, requestCount]);
 
   if (pin) {
+    const isAtFix = pin.lat === position?.lat && pin.lng === position.lng;
+    const isApproximate = isAtFix && (position.accuracyMeters ?? 0) > MAX_PRECISE_ACCURACY_METERS;
     return (
       <View style={styles.field}>
         <View>
@@ -60,9 +65,18 @@ export function PinField({ pin, onChange, locatesOnMount }: PinFieldProps): Reac
             <IconButton icon="my-location" label={location.locate} onPress={requestFix} />
           </View>
         </View>
-        <AppText variant="detail" color="textMuted">
-          {status === 'locating' ? location.locating : location.mapHint}
-        </AppText>
+        {isApproximate ? (
+          <Notice
+            icon="location-searching"
+            tone="orange"
+            title={location.approximateTitle}
+            text={location.approximateText}
+          />
+        ) : (
+          <AppText variant="detail" color="textMuted">
+            {status === 'locating' ? location.locating : location.mapHint}
+          </AppText>
+        )}
       </View>
     );
   }

@@ -12,7 +12,7 @@ import {
   NEW_DRAFT_KEY,
   type ReportDraft,
 } from '../../../domain/reports/report';
-import { useFieldScroll } from '../../../hooks/reports/use-field-scroll';
+import { useFieldScroll } from '../../../hooks/use-field-scroll';
 import { useReportForm } from '../../../hooks/reports/use-report-form';
 import { usePhotoUri, useReportQuota } from '../../../hooks/reports/use-reports';
 import { useStrings } from '../../../hooks/use-strings';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { vaultStrings } from '../../../constants/i18n/vault';
 import { vaultEditorStrings } from '../../../constants/i18n/vault-editor';
 import {
@@ -8,6 +9,7 @@ import {
   MAX_REMIND_DAYS,
   RESIDENCE_PERMIT_REMIND_DAYS,
 } from '../../../domain/vault/document';
+import type { FieldScroll } from '../../../hooks/use-field-scroll';
 import { usePermission } from '../../../hooks/use-permission';
 import { useStrings } from '../../../hooks/use-strings';
 import type { DocumentForm } from '../../../hooks/vault/use-document-editor';
@@ -16,15 +18,22 @@ import { TextField, type TextFieldProps } from '../../ui/TextField';
 import { RemindersOffNotice } from '../RemindersOffNotice';
 import { DateField } from './DateField';
 
-interface ControlledTextFieldProps extends TextFieldProps {
+export type DetailFieldName = 'label' | 'number' | 'remindDaysBefore';
+
+interface DetailFieldsProps {
   form: DocumentForm;
-  name: 'label' | 'number' | 'remindDaysBefore';
+  fieldScroll: FieldScroll<DetailFieldName>;
+}
+
+interface ControlledTextFieldProps extends DetailFieldsProps, TextFieldProps {
+  name: DetailFieldName;
   /** Shown if the value is invalid. */
   error?: string;
 }
 
 function ControlledTextField({
   form,
+  fieldScroll,
   name,
   error,
   ...props
@@ -34,22 +43,25 @@ function ControlledTextField({
       control={form.control}
       name={name}
       render={({ field: { ref, value, onChange, onBlur }, fieldState }) => (
-        <TextField
-          {...props}
-          ref={ref}
-          value={value}
-          onChangeText={onChange}
-          onBlur={onBlur}
-          error={fieldState.error && error}
-          autoComplete="off"
-          returnKeyType="done"
-        />
+        <View onLayout={(event) => fieldScroll.recordLayout(name, event)}>
+          <TextField
+            {...props}
+            ref={ref}
+            value={value}
+            onChangeText={onChange}
+            onFocus={() => fieldScroll.recordFocus(name)}
+            onBlur={onBlur}
+            error={fieldState.error && error}
+            autoComplete="off"
+            returnKeyType="done"
+          />
+        </View>
       )}
     />
   );
 }
 
-export function DetailFields({ form }: { form: DocumentForm }): ReactElement {
+export function DetailFields({ form, fieldScroll }: DetailFieldsProps): ReactElement {
   const strings = useStrings(vaultEditorStrings);
   const { types } = useStrings(vaultStrings);
   const permission = usePermission('notifications');
@@ -69,6 +81,7 @@ export function DetailFields({ form }: { form: DocumentForm }): ReactElement {
     <>
       <ControlledTextField
         form={form}
+        fieldScroll={fieldScroll}
         name="label"
         label={strings.label}
         hint={strings.labelHint}
@@ -77,6 +90,7 @@ export function DetailFields({ form }: { form: DocumentForm }): ReactElement {
       />
       <ControlledTextField
         form={form}
+        fieldScroll={fieldScroll}
         name="number"
         label={strings.number}
         maxLength={MAX_NUMBER_LENGTH}
@@ -92,6 +106,7 @@ export function DetailFields({ form }: { form: DocumentForm }): ReactElement {
       />
       <ControlledTextField
         form={form}
+        fieldScroll={fieldScroll}
         name="remindDaysBefore"
         label={strings.remindDaysBefore}
         hint={strings.remindHint}

@@ -1,8 +1,8 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
 import { vaultEditorStrings } from '../../../constants/i18n/vault-editor';
 import { DOCUMENT_SIDES } from '../../../domain/vault/document';
+import { useFieldScroll } from '../../../hooks/use-field-scroll';
 import { useStrings } from '../../../hooks/use-strings';
 import { useDocumentEditor } from '../../../hooks/vault/use-document-editor';
 import type { EditorSource } from '../../../hooks/vault/use-editor-source';
@@ -12,14 +12,15 @@ import { FieldError } from '../../ui/FieldError';
 import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { VaultGate } from '../VaultGate';
-import { DetailFields } from './DetailFields';
+import { DetailFields, type DetailFieldName } from './DetailFields';
 import { SideField } from './SideField';
 import { TypeField } from './TypeField';
 
 export function DocumentEditor({ source }: { source: EditorSource }): ReactElement {
   const strings = useStrings(vaultEditorStrings);
   const editor = useDocumentEditor(source);
-  const scrollRef = useRef<ScrollView>(null);
+  const fieldScroll = useFieldScroll<DetailFieldName>();
+  const { scrollRef } = fieldScroll;
   const { form, discardRequest } = editor;
 
   function submitForm(): void {
@@ -53,7 +54,7 @@ export function DocumentEditor({ source }: { source: EditorSource }): ReactEleme
             <SideField key={side} editor={editor} record={source.document} side={side} />
           ))}
           <SectionHeader title={strings.sections.details} />
-          <DetailFields form={form} />
+          <DetailFields form={form} fieldScroll={fieldScroll} />
         </Screen>
       </VaultGate>
       {/* Outside the gate: it reveals nothing, and Back on the lock screen needs it too. */}

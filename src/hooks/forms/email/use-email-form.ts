@@ -32,9 +32,10 @@ export function useEmailForm(options: SendFormsOptions): EmailForm {
     defaultValues: { email: rememberedEmail ?? '' },
   });
   const { field, fieldState } = useController({ control, name: 'email' });
-  const { isSending, failure, sendForms } = useSendForms(options, () =>
-    setError('email', { type: 'refused' }),
-  );
+  const { isSending, failure, sendForms } = useSendForms(options, {
+    onAccepted: (email) => isRemembered && void updateSettings({ rememberedEmail: email }),
+    onRefused: () => setError('email', { type: 'refused' }),
+  });
 
   function getEmailError(): string | undefined {
     if (!fieldState.error) return undefined;
@@ -50,7 +51,6 @@ export function useEmailForm(options: SendFormsOptions): EmailForm {
 
   const submitForm = handleSubmit(({ email }) => {
     Keyboard.dismiss();
-    if (isRemembered) void updateSettings({ rememberedEmail: email });
     sendForms(email);
   });
 

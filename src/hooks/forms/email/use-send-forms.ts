@@ -22,6 +22,11 @@ export interface SendFormsOptions {
   onSent: () => void;
 }
 
+interface AddressCallbacks {
+  onAccepted: (email: string) => void;
+  onRefused: () => void;
+}
+
 interface SendFormsState {
   /** Also true for a send that began before the sheet was closed and opened again. */
   isSending: boolean;
@@ -32,7 +37,7 @@ interface SendFormsState {
 /** Sends with one retry, and reports the result even after the caller unmounts. */
 export function useSendForms(
   { procedureId, caseAnswers, onSent }: SendFormsOptions,
-  onRefused: () => void,
+  { onAccepted, onRefused }: AddressCallbacks,
 ): SendFormsState {
   const { api, services, queryClient, signal } = useSession();
   const language = useLanguage();
@@ -69,6 +74,7 @@ export function useSendForms(
     retryDelay: RETRY_DELAY_MS,
     onSuccess(_response, email) {
       showToast(strings.sent(email));
+      onAccepted(email);
       onSent();
     },
     onError(error) {
