@@ -3,7 +3,7 @@ import { commonStrings } from '../../src/constants/i18n/common';
 import { photoStrings } from '../../src/constants/i18n/photos';
 import { vaultStrings } from '../../src/constants/i18n/vault';
 import { vaultEditorStrings } from '../../src/constants/i18n/vault-editor';
-import { addDays, getCalendarDate } from '../../src/domain/vault/calendar-date';
+import { addDays, getCalendarDate } from '../../src/domain/calendar-date';
 import type { DocumentSide } from '../../src/domain/vault/document';
 import type { AppDriver } from '../browser/app-driver';
 

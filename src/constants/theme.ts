@@ -112,7 +112,7 @@ export const typography = {
   },
 } as const;
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 
 export const radii = { control: 14, card: 20, hero: 28, pill: 999 } as const;
 

@@ -5,7 +5,6 @@ import { useStrings } from './use-strings';
 
 export interface LinkActions {
   openWebPage(url: string): void;
-  openUrl(url: string): void;
   shareText(message: string): void;
 }
 
@@ -13,10 +12,8 @@ export interface LinkActions {
 export function useLinks(): LinkActions {
   const { links, sharing } = useServices();
   const { linkFailed, shareFailed } = useStrings(commonStrings);
-  const showLinkError = (): void => showToast(linkFailed, 'error');
   return {
-    openWebPage: (url) => void links.openWebPage(url).catch(showLinkError),
-    openUrl: (url) => void links.openUrl(url).catch(showLinkError),
+    openWebPage: (url) => void links.openWebPage(url).catch(() => showToast(linkFailed, 'error')),
     shareText: (message) =>
       void sharing.shareText(message).catch(() => showToast(shareFailed, 'error')),
   };

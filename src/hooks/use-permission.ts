@@ -6,7 +6,7 @@ export interface Permission {
   /** Undefined until the system has answered. */
   state: PermissionState | undefined;
   /** Shows the system prompt, or opens the system settings if the prompt is blocked. */
-  request(): Promise<void>;
+  requestPermission(): Promise<void>;
 }
 
 /** The state is shared between screens, and read again on return from the system settings. */
@@ -16,10 +16,10 @@ export function usePermission(name: 'location' | 'notifications'): Permission {
   const queryKey = ['permission', name];
   const { data: state } = useQuery({ queryKey, queryFn: () => services[name].getPermission() });
 
-  async function request(): Promise<void> {
+  async function requestPermission(): Promise<void> {
     if (state === 'blocked') return services.links.openSystemSettings();
     queryClient.setQueryData(queryKey, await services[name].requestPermission());
   }
 
-  return { state, request };
+  return { state, requestPermission };
 }

@@ -11,7 +11,7 @@ export interface PositionState {
   status: 'locating' | 'located' | 'no_permission' | 'unavailable';
   position: Position | null;
   /** Requests the permission if it is missing, and otherwise locates again. */
-  locate(): void;
+  requestPosition(): void;
 }
 
 /** Locates the phone if the permission is already granted; never prompts by itself. */
@@ -26,13 +26,15 @@ export function usePosition(): PositionState {
     staleTime: POSITION_MAX_AGE_MS,
     refetchOnReconnect: false,
   });
-  const locate = (): void => void (isGranted ? query.refetch() : permission.request());
+  const requestPosition = (): void =>
+    void (isGranted ? query.refetch() : permission.requestPermission());
 
-  if (permission.state && !isGranted) return { status: 'no_permission', position: null, locate };
+  if (permission.state && !isGranted)
+    return { status: 'no_permission', position: null, requestPosition };
   // A position past its maximum age is withheld: the phone may have moved since.
   if (!isGranted || query.isFetching || query.isPending) {
-    return { status: 'locating', position: null, locate };
+    return { status: 'locating', position: null, requestPosition };
   }
-  if (query.isError) return { status: 'unavailable', position: null, locate };
-  return { status: 'located', position: query.data, locate };
+  if (query.isError) return { status: 'unavailable', position: null, requestPosition };
+  return { status: 'located', position: query.data, requestPosition };
 }

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { FONT_ASSETS } from '../constants/fonts';
 import type { AppServices } from '../services/app-services';
 import { openSession } from '../services/session';
-import { reportError } from '../utils/report-error';
+import { logError } from '../utils/log-error';
 import type { SessionHandle } from './use-session';
 
 /** Opens the session, and returns null until it is ready. A failure is thrown to the boundary. */
@@ -14,7 +14,7 @@ export function useSessionLifecycle(services: AppServices): SessionHandle | null
   useEffect(() => {
     const pendingSession = openSession(services);
     // The system font is a usable fallback, so a font failure does not stop the launch.
-    const pendingFonts = loadAsync(FONT_ASSETS).catch(reportError);
+    const pendingFonts = loadAsync(FONT_ASSETS).catch(logError);
     Promise.all([pendingSession, pendingFonts]).then(
       ([session]) => {
         async function restart(task: () => Promise<void>): Promise<void> {
@@ -30,7 +30,7 @@ export function useSessionLifecycle(services: AppServices): SessionHandle | null
       },
       (error: unknown) => setState({ error }),
     );
-    return () => void pendingSession.then((session) => session.close()).catch(reportError);
+    return () => void pendingSession.then((session) => session.close()).catch(logError);
   }, [services, restartCount]);
 
   if (state.error) throw state.error;

@@ -1,4 +1,4 @@
-import { SessionClosedError } from '../utils/report-error';
+import { SessionClosedError } from '../utils/session-closed-error';
 import type { AppServices } from './app-services';
 
 /** Returns `services` with the operations that persist data rejected once `signal` aborts. */

@@ -1,7 +1,7 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import type { Database } from '../storage/database';
 import { listCachedQueries, saveCachedQuery } from '../storage/query-cache';
-import { reportError } from '../utils/report-error';
+import { logError } from '../utils/log-error';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -16,7 +16,7 @@ export async function createQueryClient(database: Database): Promise<QueryClient
       onSuccess(data, { meta, queryKey, state }) {
         if (!meta?.isPersisted) return;
         const cachedQuery = { queryKey, data, updatedAt: state.dataUpdatedAt };
-        saveCachedQuery(database, cachedQuery).catch(reportError);
+        saveCachedQuery(database, cachedQuery).catch(logError);
       },
     }),
     defaultOptions: {

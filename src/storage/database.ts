@@ -1,5 +1,5 @@
 import type { SqlConnection, SqlDriver, SqlValue } from '../services/device/sql-driver';
-import { SessionClosedError } from '../utils/report-error';
+import { SessionClosedError } from '../utils/session-closed-error';
 import { createTaskQueue } from '../utils/task-queue';
 import { MIGRATIONS } from './migrations';
 

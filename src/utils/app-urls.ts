@@ -24,3 +24,8 @@ export function createDirectionsUrl(
   // Parentheses delimit the label, and `encodeURIComponent` leaves them as they are.
   return `geo:0,0?q=${lat},${lng}(${encodeURIComponent(name.replace(/[()]/g, ''))})`;
 }
+
+/** `https://www.isere.gouv.fr/a` gives `isere.gouv.fr`. */
+export function formatHostName(url: string): string {
+  return new URL(url).hostname.replace(/^www\./, '');
+}

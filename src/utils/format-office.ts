@@ -1,6 +1,7 @@
 import type { Language } from '@parvis/contract/primitives';
 import { officeStrings } from '../constants/i18n/offices';
-import { addDays, getIsoWeekday, type LocalTime } from '../domain/offices/local-time';
+import { addDays, getIsoWeekday } from '../domain/calendar-date';
+import type { LocalTime } from '../domain/offices/local-time';
 import type { OpeningStatus } from '../domain/offices/opening-status';
 import { formatClockTime, formatRelativeDay, formatWeekday } from './format-date';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addDays, getCalendarDate } from '../../src/domain/vault/calendar-date';
+import { addDays, getCalendarDate } from '../../src/domain/calendar-date';
 import { createEmulatorPhone, launchApp, press } from '../support/app';
 import { addIdCard } from '../support/vault-editor';
 

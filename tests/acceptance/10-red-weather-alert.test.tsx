@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { LOOPBACK_HOST, PORTS } from '../../dev/ports';
 import { createDevAlertServices } from '../../dev/stand-ins/device/alerts';
-import { createEmulatorPhone, launchApp, press } from '../support/app';
+import { createEmulatorPhone, findTab, launchApp, pressTab } from '../support/app';
 
 const ALERT_TITLE = 'Pluies intenses et inondations';
 /** The emulator starts a process for the trigger's first event. */
@@ -16,8 +16,8 @@ async function pressConsoleButton(path) {
   expect(response.status).toBe(200);
 }
 
-function getUnreadCount() {
-  const tab = screen.getByRole('tab', { name: /^Alerts/ });
+async function readUnreadCount() {
+  const tab = await findTab(/^Alerts/);
   return Number(/\d+/.exec(tab.props.accessibilityLabel) ?? 0);
 }
 
@@ -29,10 +29,10 @@ it('notifies of a red weather alert, and shows its banner and unread badge on Ho
   phone.notifications.setPermission('granted');
   await launchApp(phone, 'settings');
   await screen.findByText('Notifications are on');
-  await press(/^Alerts/, 'tab');
+  await pressTab(/^Alerts/);
   await screen.findByText(/active · updated at/);
-  await press('Home', 'tab');
-  const expectedName = `Alerts, ${getUnreadCount() + 1} unread`;
+  await pressTab('Home');
+  const expectedName = `Alerts, ${(await readUnreadCount()) + 1} unread`;
 
   await pressConsoleButton('red-alert');
 
@@ -42,8 +42,8 @@ it('notifies of a red weather alert, and shows its banner and unread badge on Ho
   expect(
     await screen.findByRole('button', { name: new RegExp(`^Red alert, ${ALERT_TITLE}`) }),
   ).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
-  expect(screen.getByRole('tab', { name: expectedName })).toBeOnTheScreen();
+  // The tile and the tab.
+  expect(screen.getAllByLabelText(expectedName)).toHaveLength(2);
   expect(phone.notifications.shown).toMatchObject([
     { title: `Alerte rouge · ${ALERT_TITLE}`, channelId: 'alerts-red' },
   ]);

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as SecureStore from 'expo-secure-store';
+import { AppState } from 'react-native';
 import { createDeviceFileStore } from '../../src/services/device/file-store';
 import { deviceNetwork } from '../../src/services/device/network';
 import { getPermissionState } from '../../src/services/device/permission';
@@ -8,6 +9,7 @@ import { deviceSecureStorage } from '../../src/services/device/secure-storage';
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(),
 }));
 jest.mock('expo-secure-store', () => ({
   WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6,
@@ -34,6 +36,12 @@ it('treats an unknown network state as online', () => {
   NetInfo.addEventListener.mockImplementation((notify) => notify({ isConnected: null }));
   deviceNetwork.subscribe(listener);
   expect(listener).toHaveBeenCalledWith(true);
+});
+
+it('reads the network state again on return to the foreground', () => {
+  deviceNetwork.subscribe(jest.fn());
+  AppState.emitChange('active');
+  expect(NetInfo.refresh).toHaveBeenCalled();
 });
 
 describe('the file store', () => {

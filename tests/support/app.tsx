@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { AppState } from 'react-native';
 import { getEmulatorAddresses } from '../../dev/addresses';
 import { App } from '../../src/App';
+import { TAB_ROLE } from '../../src/components/ui/Touchable';
 import { openDatabase } from '../../src/storage/database';
 import { saveSettings } from '../../src/storage/settings';
 import { hideToast } from '../../src/stores/toast-store';
@@ -56,6 +57,20 @@ export async function restartApp(phone, path?) {
 
 export async function press(name, role = 'button') {
   await fireEventOn(await screen.findByRole(role, { name }), 'press');
+}
+
+/** On iOS a tab has the button role, and differs from a tile by having a selected state. */
+export function findTab(name) {
+  return waitFor(() => {
+    const controls = screen.getAllByRole(TAB_ROLE, { name });
+    const tabs = controls.filter(({ props }) => props.accessibilityState.selected !== undefined);
+    expect(tabs).toHaveLength(1);
+    return tabs[0];
+  });
+}
+
+export async function pressTab(name) {
+  await fireEventOn(await findTab(name), 'press');
 }
 
 export async function typeText(label, text) {

@@ -39,6 +39,10 @@ Object.assign(AppState, {
 });
 AccessibilityInfo.isReduceMotionEnabled = async () => false;
 
+// React Native has idle callbacks, and its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+globalThis.cancelIdleCallback = (callbackId) => clearTimeout(callbackId);
+
 beforeEach(() => {
   AppState.currentState = 'active';
 });

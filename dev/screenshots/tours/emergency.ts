@@ -2,7 +2,6 @@ import { commonStrings } from '../../../src/constants/i18n/common';
 import { emergencyStrings } from '../../../src/constants/i18n/emergency';
 import { homeStrings } from '../../../src/constants/i18n/home';
 import { locationStrings } from '../../../src/constants/i18n/location';
-import { onboardingStrings } from '../../../src/constants/i18n/onboarding';
 import type { Tour } from '../tour';
 
 const CONTACTS_ROUTE = '**/api/emergencyContacts?*';
@@ -12,7 +11,7 @@ export const tour: Tour = async (app, capture) => {
   const { close, retry } = commonStrings[app.language];
 
   await app.open('');
-  await app.tap(onboardingStrings[app.language].emergencyNumbers);
+  await app.tap(commonStrings[app.language].emergencyNumbers);
   await app.waitForText(strings.enablePosition);
   await capture('onboarding');
 

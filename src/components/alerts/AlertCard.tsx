@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SEVERITY_COLORS, SEVERITY_TONES, TOPIC_ICONS } from '../../constants/alert-appearance';
 import { alertStrings } from '../../constants/i18n/alerts';
 import { radii, spacing } from '../../constants/theme';
-import { formatAlertPeriod } from '../../domain/alerts/alert-text';
+import { formatAlertPeriod } from '../../utils/format-alert';
 import { getAlertTopic } from '../../domain/alerts/alert-topic';
 import { useLanguage, useStrings } from '../../hooks/use-strings';
 import { createStylesHook, useTheme } from '../../hooks/use-theme';

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { SEVERITY_COLORS, TOPIC_ICONS } from '../../constants/alert-appearance';
 import { alertStrings } from '../../constants/i18n/alerts';
 import { radii, spacing } from '../../constants/theme';
-import { formatAlertPeriod } from '../../domain/alerts/alert-text';
+import { formatAlertPeriod } from '../../utils/format-alert';
 import { getAlertTopic } from '../../domain/alerts/alert-topic';
 import { useIsCompact } from '../../hooks/use-layout';
 import { useLanguage, useStrings } from '../../hooks/use-strings';

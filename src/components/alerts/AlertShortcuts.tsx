@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { alertStrings } from '../../constants/i18n/alerts';
 import { usePermission } from '../../hooks/use-permission';
 import { useStrings } from '../../hooks/use-strings';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 
@@ -27,7 +27,7 @@ export function AlertShortcuts({ category }: { category: AlertCategory }): React
           icon="notifications-active"
           tone="orange"
           {...invitation}
-          onPress={() => void permission.request().catch(reportError)}
+          onPress={() => void permission.requestPermission().catch(logError)}
         />
       )}
     </ListGroup>

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { TOPIC_ICONS } from '../../constants/alert-appearance';
 import { alertStrings } from '../../constants/i18n/alerts';
-import { formatAlertPeriod } from '../../domain/alerts/alert-text';
+import { formatAlertPeriod } from '../../utils/format-alert';
 import { getAlertTopic } from '../../domain/alerts/alert-topic';
 import { useLanguage, useStrings } from '../../hooks/use-strings';
 import { Button } from '../ui/Button';

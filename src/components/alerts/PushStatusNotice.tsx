@@ -4,7 +4,7 @@ import { commonStrings } from '../../constants/i18n/common';
 import { usePushRegistration } from '../../hooks/alerts/use-push';
 import { usePermission } from '../../hooks/use-permission';
 import { useStrings } from '../../hooks/use-strings';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 import { Notice } from '../ui/Notice';
 
 /** Says whether this phone receives pushes and, if not, why. */
@@ -20,7 +20,7 @@ export function PushStatusNotice(): ReactElement | null {
   if (status === 'pending') return <Notice icon="cloud-off" tone="grey" {...statuses.pending} />;
   const permissionAction = {
     label: permission.state === 'blocked' ? openSettings : allow,
-    onPress: () => void permission.request().catch(reportError),
+    onPress: () => void permission.requestPermission().catch(logError),
   };
   return (
     <Notice

@@ -3,7 +3,7 @@ import { useEmergencyContacts } from '../../hooks/emergency/use-emergency-contac
 import { useOffices } from '../../hooks/offices/use-offices';
 import { useProcedures } from '../../hooks/procedures/use-procedures';
 
-/** Leaves the launch and the resident's first tap to the screens. */
+/** Keeps these requests and their parsing out of the launch and the first navigation. */
 const START_DELAY_MS = 2000;
 
 function OfflineQueries(): null {

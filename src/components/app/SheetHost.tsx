@@ -9,6 +9,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   return (
     <PortalProvider>
       <View
+        testID="screens"
         // Otherwise the native view would be created on opening, which reparents every screen.
         collapsable={false}
         importantForAccessibility={hasOpenSheet ? 'no-hide-descendants' : 'auto'}

@@ -2,15 +2,14 @@ import type { ContactKind } from '@parvis/contract/emergency/constants';
 import type { EmergencyContact } from '@parvis/contract/emergency/schema';
 import type { ReactElement } from 'react';
 import { emergencyStrings } from '../../constants/i18n/emergency';
-import type { ToneName } from '../../constants/theme';
 import type { WithDistance } from '../../domain/distance';
 import { useLanguage, useStrings } from '../../hooks/use-strings';
 import { formatDistance } from '../../utils/format-location';
 import { Chip } from '../ui/Chip';
-import type { IconName } from '../ui/Icon';
+import type { Appearance } from '../ui/IconSquare';
 import { ListRow } from '../ui/ListRow';
 
-const KIND_APPEARANCES: Record<ContactKind, { icon: IconName; tone: ToneName }> = {
+const KIND_APPEARANCES: Record<ContactKind, Appearance> = {
   police: { icon: 'local-police', tone: 'blue' },
   fire: { icon: 'local-fire-department', tone: 'red' },
   medical: { icon: 'local-hospital', tone: 'green' },

@@ -10,19 +10,14 @@ import { View } from 'react-native';
 import { formStrings } from '../../constants/i18n/forms';
 import { radii, sizes, spacing } from '../../constants/theme';
 import { useStrings } from '../../hooks/use-strings';
-import { createStylesHook, useTheme } from '../../hooks/use-theme';
+import { createStylesHook } from '../../hooks/use-theme';
 import { AppText } from '../ui/AppText';
+import { ChoiceIcon } from '../ui/ChoiceIcon';
 import { FieldError } from '../ui/FieldError';
-import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 /** Options up to this length share a row. */
 const SHORT_LABEL_LENGTH = 12;
-
-const OPTION_ICONS = {
-  radio: ['radio-button-unchecked', 'radio-button-checked'],
-  checkbox: ['check-box-outline-blank', 'check-box'],
-} as const;
 
 interface OptionProps {
   role: 'radio' | 'checkbox';
@@ -38,7 +33,6 @@ interface InputProps<Field> {
 
 function Option({ role, label, isChecked, onPress }: OptionProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const isRadio = role === 'radio';
   return (
     <Touchable
@@ -48,11 +42,7 @@ function Option({ role, label, isChecked, onPress }: OptionProps): ReactElement 
       onPress={onPress}
       style={[styles.option, isRadio && styles.radio, isRadio && isChecked && styles.selected]}
     >
-      <Icon
-        name={OPTION_ICONS[role][isChecked ? 1 : 0]}
-        color={isChecked ? colors.primary : colors.inputBorder}
-        size={22}
-      />
+      <ChoiceIcon kind={role} isChecked={isChecked} />
       <AppText style={styles.label}>{label}</AppText>
     </Touchable>
   );

@@ -51,7 +51,7 @@ function SaveFailureNotice({ editor: { store } }: { editor: DraftEditor }): Reac
   const hasFailed = useStore(store, (state) => state.saveStatus === 'failed');
   useAnnouncement(hasFailed ? saveFailed : undefined);
   if (!hasFailed) return null;
-  const action = { label: retry, onPress: store.getState().save };
+  const action = { label: retry, onPress: store.getState().persistDraft };
   return <Notice tone="red" icon="error" text={saveFailed} action={action} />;
 }
 

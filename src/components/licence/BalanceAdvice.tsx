@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { licenceStrings } from '../../constants/i18n/licence';
-import type { ToneName } from '../../constants/theme';
 import { getBalanceLevel, type BalanceLevel } from '../../domain/licence/progress';
 import { useStrings } from '../../hooks/use-strings';
-import type { IconName } from '../ui/Icon';
+import type { Appearance } from '../ui/IconSquare';
 import { Notice } from '../ui/Notice';
 
 const POINTS_PROCEDURE_ID = 'driving-licence-points-balance';
 
-const APPEARANCES: Record<BalanceLevel, { icon: IconName; tone: ToneName }> = {
+const APPEARANCES: Record<BalanceLevel, Appearance> = {
   full: { icon: 'verified', tone: 'green' },
   reduced: { icon: 'info', tone: 'blue' },
   low: { icon: 'warning', tone: 'orange' },

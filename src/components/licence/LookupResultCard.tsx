@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { licenceStrings } from '../../constants/i18n/licence';
-import { spacing, type ToneName } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { getLicenceStage, listProductionSteps } from '../../domain/licence/progress';
 import { useIsCompact } from '../../hooks/use-layout';
 import { useNow } from '../../hooks/use-now';
@@ -15,13 +15,12 @@ import { formatRelativeDateTime } from '../../utils/format-date';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import type { IconName } from '../ui/Icon';
-import { IconSquare } from '../ui/IconSquare';
+import { IconSquare, type Appearance } from '../ui/IconSquare';
 import { Timeline } from '../ui/Timeline';
 
 const EXAM_PROCEDURE_ID = 'driving-licence-exam-registration';
 
-const APPEARANCES: Record<ExamResult | 'none', { icon: IconName; tone: ToneName }> = {
+const APPEARANCES: Record<ExamResult | 'none', Appearance> = {
   passed: { icon: 'emoji-events', tone: 'green' },
   failed: { icon: 'replay', tone: 'red' },
   pending: { icon: 'hourglass-top', tone: 'orange' },

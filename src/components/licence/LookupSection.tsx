@@ -12,7 +12,7 @@ import { Card } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
 import { TextField } from '../ui/TextField';
 import { LookupResultCard } from './LookupResultCard';
-import { ProblemNotice } from './ProblemNotice';
+import { LicenceProblemNotice } from './LicenceProblemNotice';
 
 const NEPH_RECOVERY_URL = 'https://www.service-public.gouv.fr/particuliers/vosdroits/R70625';
 
@@ -61,7 +61,7 @@ export function LookupSection({ lookup, fieldScroll }: LookupSectionProps): Reac
         />
       </Card>
       {form.problem && (
-        <ProblemNotice
+        <LicenceProblemNotice
           problem={form.problem}
           {...strings.problems[form.problem]}
           action={form.problem === 'noRecord' ? recoveryAction : undefined}

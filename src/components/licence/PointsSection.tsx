@@ -8,7 +8,7 @@ import { useStrings } from '../../hooks/use-strings';
 import { Button } from '../ui/Button';
 import { BalanceAdvice } from './BalanceAdvice';
 import { BalanceHero } from './BalanceHero';
-import { ProblemNotice } from './ProblemNotice';
+import { LicenceProblemNotice } from './LicenceProblemNotice';
 import { SignInHero } from './SignInHero';
 
 export function PointsSection({ balance }: { balance: PointsBalance | null }): ReactElement {
@@ -43,7 +43,7 @@ export function PointsSection({ balance }: { balance: PointsBalance | null }): R
       ) : (
         <SignInHero isPending={isPending} onSignIn={startSignIn} />
       )}
-      {problem && <ProblemNotice problem={problem} {...strings.problems[problem]} />}
+      {problem && <LicenceProblemNotice problem={problem} {...strings.problems[problem]} />}
     </>
   );
 }

@@ -13,13 +13,13 @@ interface LocationNoticeProps {
 
 /** Says why there is no position, with the action that may bring one. */
 export function LocationNotice({
-  positionState: { status, locate },
+  positionState: { status, requestPosition },
   permissionText,
 }: LocationNoticeProps): ReactElement | null {
   const strings = useStrings(locationStrings);
   const { retry } = useStrings(commonStrings);
   if (status === 'no_permission') {
-    const action = { label: strings.enable, onPress: locate };
+    const action = { label: strings.enable, onPress: requestPosition };
     return <Notice icon="near-me" text={permissionText} action={action} />;
   }
   if (status !== 'unavailable') return null;
@@ -29,7 +29,7 @@ export function LocationNotice({
       tone="grey"
       title={strings.unavailableTitle}
       text={strings.unavailableText}
-      action={{ label: retry, onPress: locate }}
+      action={{ label: retry, onPress: requestPosition }}
     />
   );
 }

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { newsStrings } from '../../constants/i18n/news';
 import { radii, spacing } from '../../constants/theme';
-import { getSourceDomain } from '../../domain/news/articles';
 import { useMarkAsRead } from '../../hooks/news/use-read-state';
 import { useIsCompact } from '../../hooks/use-layout';
 import { useNow } from '../../hooks/use-now';
 import { useLanguage, useStrings } from '../../hooks/use-strings';
+import { formatHostName } from '../../utils/app-urls';
 import { formatRelativeDateTime } from '../../utils/format-date';
 import { AppText } from '../ui/AppText';
 import { ListGroup } from '../ui/ListGroup';
@@ -44,7 +44,7 @@ export function ArticleContent({ article }: { article: NewsItem }): ReactElement
         </AppText>
       ) : null}
       <ListGroup>
-        <ListRow icon="language" title={strings.source} subtitle={getSourceDomain(article)} />
+        <ListRow icon="language" title={strings.source} subtitle={formatHostName(article.url)} />
       </ListGroup>
     </>
   );

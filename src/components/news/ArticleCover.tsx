@@ -2,13 +2,14 @@ import type { NewsItem } from '@parvis/contract/news/schema';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { lightTheme, radii, type ToneName } from '../../constants/theme';
+import { lightTheme, radii } from '../../constants/theme';
 import { getArticleTopic, type NewsTopic } from '../../domain/news/topic';
 import { useIsOnline } from '../../hooks/use-connectivity';
 import { limitImageCache } from '../../services/device/news/image-cache';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
+import type { Appearance } from '../ui/IconSquare';
 
-const TOPIC_COVERS: Record<NewsTopic, { icon: IconName; tone: ToneName }> = {
+const TOPIC_COVERS: Record<NewsTopic, Appearance> = {
   scam: { icon: 'shield', tone: 'violet' },
   fire: { icon: 'local-fire-department', tone: 'orange' },
   flood: { icon: 'flood', tone: 'teal' },

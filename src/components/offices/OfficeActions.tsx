@@ -1,5 +1,5 @@
 import type { Office } from '@parvis/contract/offices/schema';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { locationStrings } from '../../constants/i18n/location';
 import { officeStrings } from '../../constants/i18n/offices';
@@ -7,10 +7,9 @@ import { spacing } from '../../constants/theme';
 import { useOpenDirections } from '../../hooks/use-directions';
 import { useIsCompact } from '../../hooks/use-layout';
 import { useLinks } from '../../hooks/use-links';
-import { useServices } from '../../hooks/use-session';
+import { usePhoneCall } from '../../hooks/use-phone-call';
 import { useStrings } from '../../hooks/use-strings';
 import { useTheme } from '../../hooks/use-theme';
-import { createCallUrl } from '../../utils/app-urls';
 import { CopyNumberSheet } from '../emergency/CopyNumberSheet';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -39,28 +38,19 @@ function ActionTile({ icon, label, onPress }: ActionTileProps): ReactElement {
 export function OfficeActions({ office }: { office: Office }): ReactElement {
   const strings = useStrings(officeStrings).detail;
   const { directions } = useStrings(locationStrings);
-  const { links } = useServices();
   const { openWebPage } = useLinks();
   const openDirections = useOpenDirections();
-  const [hasCallFailed, setHasCallFailed] = useState(false);
+  const { failedPhone, callPhone, clearFailure } = usePhoneCall();
   const { phone, bookingUrl } = office;
   return (
     <View style={[styles.actions, !useIsCompact() && styles.row]}>
       <ActionTile icon="directions" label={directions} onPress={() => openDirections(office)} />
-      {phone && (
-        <ActionTile
-          icon="call"
-          label={strings.call}
-          onPress={() =>
-            void links.openUrl(createCallUrl(phone)).catch(() => setHasCallFailed(true))
-          }
-        />
-      )}
+      {phone && <ActionTile icon="call" label={strings.call} onPress={() => callPhone(phone)} />}
       {bookingUrl && (
         <ActionTile icon="event" label={strings.book} onPress={() => openWebPage(bookingUrl)} />
       )}
-      {phone && hasCallFailed && (
-        <CopyNumberSheet phone={phone} channel="voice" onClose={() => setHasCallFailed(false)} />
+      {failedPhone && (
+        <CopyNumberSheet phone={failedPhone} channel="voice" onClose={clearFailure} />
       )}
     </View>
   );

@@ -3,13 +3,10 @@ import type { ReactElement } from 'react';
 import { officeStrings } from '../../constants/i18n/offices';
 import { useLinks } from '../../hooks/use-links';
 import { useStrings } from '../../hooks/use-strings';
+import { formatHostName } from '../../utils/app-urls';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
-
-function getHostName(url: string): string {
-  return url.replace(/^https?:\/\/(www\.)?([^/?#]+).*$/, '$2');
-}
 
 export function OfficeFacts({ office }: { office: Office }): ReactElement {
   const { detail: strings, services: serviceStrings } = useStrings(officeStrings);
@@ -39,7 +36,7 @@ export function OfficeFacts({ office }: { office: Office }): ReactElement {
             icon="language"
             tone="grey"
             title={strings.website}
-            subtitle={getHostName(websiteUrl)}
+            subtitle={formatHostName(websiteUrl)}
             trailingIcon="open-in-new"
             onPress={() => openWebPage(websiteUrl)}
           />

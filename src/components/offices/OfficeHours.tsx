@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { officeStrings } from '../../constants/i18n/offices';
 import { radii, spacing } from '../../constants/theme';
-import { getIsoWeekday } from '../../domain/offices/local-time';
+import { getIsoWeekday } from '../../domain/calendar-date';
 import { getWeekSchedule, type DaySchedule } from '../../domain/offices/opening-status';
 import { useDepartmentClock } from '../../hooks/offices/use-department-clock';
 import { useIsCompact } from '../../hooks/use-layout';

@@ -1,9 +1,9 @@
 import type { OfficeService } from '@parvis/contract/procedures/constants';
 import type { ToneName } from '../../constants/theme';
 import type { OpeningStatus } from '../../domain/offices/opening-status';
-import type { IconName } from '../ui/Icon';
+import type { Appearance } from '../ui/IconSquare';
 
-const SERVICE_APPEARANCES: Record<OfficeService, { icon: IconName; tone: ToneName }> = {
+const SERVICE_APPEARANCES: Record<OfficeService, Appearance> = {
   identity_documents: { icon: 'location-city', tone: 'teal' },
   town_hall: { icon: 'location-city', tone: 'teal' },
   prefecture: { icon: 'account-balance', tone: 'blue' },
@@ -15,10 +15,7 @@ const SERVICE_APPEARANCES: Record<OfficeService, { icon: IconName; tone: ToneNam
 };
 
 /** An office takes the icon of its first service. */
-export function getOfficeAppearance([service]: OfficeService[]): {
-  icon: IconName;
-  tone: ToneName;
-} {
+export function getOfficeAppearance([service]: OfficeService[]): Appearance {
   return service ? SERVICE_APPEARANCES[service] : { icon: 'place', tone: 'grey' };
 }
 

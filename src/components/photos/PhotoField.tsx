@@ -10,7 +10,7 @@ import { useServices } from '../../hooks/use-session';
 import { useStrings } from '../../hooks/use-strings';
 import { createStylesHook, useTheme } from '../../hooks/use-theme';
 import type { Photo, PhotoResult, PhotoSource } from '../../services/device/photos';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 import { AppText } from '../ui/AppText';
 import { FieldError } from '../ui/FieldError';
 import { Icon } from '../ui/Icon';
@@ -60,7 +60,7 @@ export function PhotoField({
       if (result.status === 'picked') onPicked(result.photo);
       setState(result.status === 'denied' ? { status: 'denied', source } : { status: 'idle' });
     } catch (pickError) {
-      reportError(pickError);
+      logError(pickError);
       setState({ status: 'failed', source });
     }
   }
@@ -117,7 +117,7 @@ export function PhotoField({
           {...denial}
           action={{
             label: openSettings,
-            onPress: () => void links.openSystemSettings().catch(reportError),
+            onPress: () => void links.openSystemSettings().catch(logError),
           }}
         />
       )}

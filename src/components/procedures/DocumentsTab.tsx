@@ -11,7 +11,7 @@ import { ListGroup } from '../ui/ListGroup';
 import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';
 import { SectionHeader } from '../ui/SectionHeader';
-import { DocumentRow } from './DocumentRow';
+import { RequiredDocumentRow } from './RequiredDocumentRow';
 import { ProcedureNotes } from './ProcedureNotes';
 import { SituationCard } from './SituationCard';
 
@@ -44,7 +44,7 @@ export function DocumentsTab({ procedure, checklist }: DocumentsTabProps): React
       <ProgressBar value={progress.doneCount} max={progress.totalCount} label={progressLabel} />
       <ListGroup>
         {resolved.requiredDocs.map((document) => (
-          <DocumentRow
+          <RequiredDocumentRow
             key={document.id}
             document={document}
             isDone={doneDocs.includes(document.id)}

@@ -2,7 +2,9 @@ import type { OnlineOption } from '@parvis/contract/procedures/schema';
 import type { ReactElement } from 'react';
 import { procedureStrings } from '../../constants/i18n/procedures';
 import { useLinks } from '../../hooks/use-links';
+import { usePhoneCall } from '../../hooks/use-phone-call';
 import { useStrings } from '../../hooks/use-strings';
+import { CopyNumberSheet } from '../emergency/CopyNumberSheet';
 import type { IconName } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -16,12 +18,13 @@ const OPTION_ICONS: Record<OnlineOption['kind'], IconName> = {
 
 export function OnlineOptions({ options }: { options: OnlineOption[] }): ReactElement | null {
   const strings = useStrings(procedureStrings);
-  const { openWebPage, openUrl } = useLinks();
+  const { openWebPage } = useLinks();
+  const { failedPhone, callPhone, clearFailure } = usePhoneCall();
   if (options.length === 0) return null;
 
   function openOption(option: OnlineOption): void {
     if ('url' in option) openWebPage(option.url);
-    else openUrl(`tel:${option.phone.replaceAll(/\s/g, '')}`);
+    else callPhone(option.phone);
   }
 
   return (
@@ -40,6 +43,9 @@ export function OnlineOptions({ options }: { options: OnlineOption[] }): ReactEl
           />
         ))}
       </ListGroup>
+      {failedPhone && (
+        <CopyNumberSheet phone={failedPhone} channel="voice" onClose={clearFailure} />
+      )}
     </>
   );
 }

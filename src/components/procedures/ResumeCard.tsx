@@ -1,3 +1,4 @@
+import { resolveProcedure } from '@parvis/contract/procedures/resolve';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +27,9 @@ function LatestProcedureCard({
   const latest = checklists
     .flatMap((checklist) => {
       const procedure = procedures.find(({ id }) => id === checklist.procedureId);
-      return procedure ? [{ procedure, ...getChecklistProgress(procedure, checklist) }] : [];
+      if (!procedure) return [];
+      const resolved = resolveProcedure(procedure, checklist.caseAnswers);
+      return [{ procedure, ...getChecklistProgress(resolved, checklist.doneDocs) }];
     })
     .find(({ isStarted }) => isStarted);
   if (!latest) return null;

@@ -6,7 +6,7 @@ import { reportStrings } from '../../constants/i18n/reports';
 import type { Report } from '../../domain/reports/report';
 import { useSession } from '../../hooks/use-session';
 import { useStrings } from '../../hooks/use-strings';
-import { discardReport } from '../../services/reports/drafts';
+import { discardReport } from '../../services/reports/discard-report';
 import { invalidateReports } from '../../services/reports/report-runtime';
 import { showToast } from '../../stores/toast-store';
 import { ConfirmSheet } from '../ui/ConfirmSheet';

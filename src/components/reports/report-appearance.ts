@@ -1,12 +1,6 @@
 import type { ReportCategory, ReportStatus } from '@parvis/contract/reports/constants';
-import type { ToneName } from '../../constants/theme';
 import type { Report } from '../../domain/reports/report';
-import type { IconName } from '../ui/Icon';
-
-interface Appearance {
-  icon: IconName;
-  tone: ToneName;
-}
+import type { Appearance } from '../ui/IconSquare';
 
 type DisplayStatus = ReportStatus | 'refused';
 

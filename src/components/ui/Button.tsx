@@ -34,7 +34,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors, tones } = useTheme();
-  const hasRoomForIcon = !useIsNarrow() || label.length < LONG_LABEL_LENGTH;
+  const isIconVisible = !useIsNarrow() || label.length < LONG_LABEL_LENGTH;
   const { background, text } = {
     primary: { background: colors.primary, text: colors.onPrimary },
     danger: alertColors.red,
@@ -53,7 +53,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={text} aria-hidden />
       ) : (
-        icon && hasRoomForIcon && <Icon name={icon} color={text} size={20} />
+        icon && isIconVisible && <Icon name={icon} color={text} size={20} />
       )}
       <AppText variant="bodyStrong" isCentered style={[styles.label, { color: text }]}>
         {label}

@@ -30,10 +30,10 @@ export function EmptyState({
         <View style={styles.tile}>
           <Icon name={icons[0]} color={tones[tone].foreground} size={44} />
         </View>
-        <View style={[styles.satellite, styles.topRight]}>
+        <View style={[styles.secondaryIcon, styles.topRight]}>
           <Icon name={icons[1]} color={tones.teal.foreground} />
         </View>
-        <View style={[styles.satellite, styles.bottomLeft]}>
+        <View style={[styles.secondaryIcon, styles.bottomLeft]}>
           <Icon name={icons[2]} color={tones.blue.foreground} />
         </View>
       </View>
@@ -74,7 +74,13 @@ const useStyles = createStylesHook(({ colors, cardShadow }) => {
       borderRadius: radii.card,
       transform: [{ rotate: '-6deg' }],
     },
-    satellite: { ...raised, position: 'absolute', width: 44, height: 44, borderRadius: radii.pill },
+    secondaryIcon: {
+      ...raised,
+      position: 'absolute',
+      width: 44,
+      height: 44,
+      borderRadius: radii.pill,
+    },
     topRight: { top: 8, right: -4 },
     bottomLeft: { bottom: 12, left: -8 },
     action: { marginTop: spacing.md },

@@ -4,7 +4,13 @@ import { radii, sizes, type ToneName } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { Icon, type IconName } from './Icon';
 
-export function IconSquare({ icon, tone }: { icon: IconName; tone: ToneName }): ReactElement {
+/** How a category or a status is drawn. */
+export interface Appearance {
+  icon: IconName;
+  tone: ToneName;
+}
+
+export function IconSquare({ icon, tone }: Appearance): ReactElement {
   const { foreground, tint } = useTheme().tones[tone];
   return (
     <View style={[styles.square, { backgroundColor: tint }]}>

@@ -30,7 +30,7 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactElement {
             aria-label={label.filter(Boolean).join(', ')}
             style={styles.step}
           >
-            <View style={styles.rail}>
+            <View style={styles.markerColumn}>
               <Icon
                 name={isDone ? 'check-circle' : 'radio-button-unchecked'}
                 color={isDone ? tones.green.foreground : colors.inputBorder}
@@ -55,7 +55,7 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactElement {
 
 const useStyles = createStylesHook(({ colors }) => ({
   step: { flexDirection: 'row', gap: spacing.md },
-  rail: { alignItems: 'center' },
+  markerColumn: { alignItems: 'center' },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
   text: { flex: 1, gap: 2, paddingTop: 2 },
   spaced: { paddingBottom: spacing.lg },

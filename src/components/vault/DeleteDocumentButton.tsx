@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { commonStrings } from '../../constants/i18n/common';
 import { vaultStrings } from '../../constants/i18n/vault';
@@ -9,7 +9,6 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 export function DeleteDocumentButton({ documentId }: { documentId: string }): ReactElement {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { deletion } = useStrings(vaultStrings);
   const common = useStrings(commonStrings);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -24,7 +23,7 @@ export function DeleteDocumentButton({ documentId }: { documentId: string }): Re
         label={deletion.action}
         onPress={() => setIsConfirming(true)}
       />
-      {isConfirming && isFocused && (
+      {isConfirming && (
         <ConfirmSheet
           title={deletion.title}
           text={deletion.text}

@@ -17,7 +17,7 @@ import { Screen } from '../ui/Screen';
 import { DeleteDocumentButton } from './DeleteDocumentButton';
 import { DocumentFacts } from './DocumentFacts';
 import { DocumentPhotos } from './DocumentPhotos';
-import { ProblemNotice } from './ProblemNotice';
+import { DocumentProblemNotice } from './DocumentProblemNotice';
 import { RemindersOffNotice } from './RemindersOffNotice';
 import { RenewalCard } from './RenewalCard';
 import { StatusChips } from './StatusChips';
@@ -46,7 +46,7 @@ export function DocumentDetail({ document }: { document: VaultDocument }): React
         {document.label || types[document.type]}
       </AppText>
       <StatusChips document={document} now={now} />
-      {problem && <ProblemNotice documentId={documentId} problem={problem} />}
+      {problem && <DocumentProblemNotice documentId={documentId} problem={problem} />}
       {isDue && <RenewalCard document={document} now={now} />}
       {hasKey && <DocumentPhotos record={document} />}
       <DocumentFacts document={document} now={now} />

@@ -10,7 +10,7 @@ import { createStylesHook, useTheme } from '../../hooks/use-theme';
 import { useImageUri } from '../../hooks/vault/use-documents';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
-import { ImageErrorNotice } from './ProblemNotice';
+import { ImageErrorNotice } from './DocumentProblemNotice';
 import { SideSelector } from './SideSelector';
 
 /** One side at a time; a tap opens the viewer. */

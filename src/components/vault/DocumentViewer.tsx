@@ -7,7 +7,7 @@ import { useContentPadding } from '../../hooks/use-layout';
 import { useStrings } from '../../hooks/use-strings';
 import { useImageUri } from '../../hooks/vault/use-documents';
 import { Screen } from '../ui/Screen';
-import { ImageErrorNotice } from './ProblemNotice';
+import { ImageErrorNotice } from './DocumentProblemNotice';
 import { SideSelector } from './SideSelector';
 import { ZoomableImage } from './ZoomableImage';
 

@@ -4,7 +4,7 @@ import { vaultStrings } from '../../constants/i18n/vault';
 import { usePermission } from '../../hooks/use-permission';
 import { useStrings } from '../../hooks/use-strings';
 import { useLockStore } from '../../hooks/vault/use-lock-store';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 import { Notice } from '../ui/Notice';
 
 /** Renders nothing if notifications are allowed. */
@@ -12,7 +12,7 @@ export function RemindersOffNotice(): ReactElement | null {
   const { remindersOff } = useStrings(vaultStrings);
   const { openSettings } = useStrings(commonStrings);
   const lockStore = useLockStore();
-  const { state, request } = usePermission('notifications');
+  const { state, requestPermission } = usePermission('notifications');
   if (state === undefined || state === 'granted') return null;
 
   return (
@@ -23,7 +23,7 @@ export function RemindersOffNotice(): ReactElement | null {
       text={remindersOff.text}
       action={{
         label: state === 'blocked' ? openSettings : remindersOff.action,
-        onPress: () => void lockStore.getState().runSystemUi(request).catch(reportError),
+        onPress: () => void lockStore.getState().runSystemUi(requestPermission).catch(logError),
       }}
     />
   );

@@ -1,10 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { vaultStrings } from '../../constants/i18n/vault';
 import { vaultRenewalStrings } from '../../constants/i18n/vault-renewal';
 import { alertColors, spacing } from '../../constants/theme';
-import { countDaysUntil } from '../../domain/vault/calendar-date';
+import { countDaysUntil } from '../../domain/calendar-date';
 import type { VaultDocument } from '../../domain/vault/document';
 import { RENEWAL_OPTIONS } from '../../domain/vault/renewal';
 import { useStrings } from '../../hooks/use-strings';
@@ -22,7 +22,6 @@ interface RenewalCardProps {
 
 export function RenewalCard({ document, now }: RenewalCardProps): ReactElement | null {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const strings = useStrings(vaultRenewalStrings);
   const { typeNouns } = useStrings(vaultStrings);
   const filingWindowText = useFilingWindowText(document, now);
@@ -56,9 +55,7 @@ export function RenewalCard({ document, now }: RenewalCardProps): ReactElement |
         </AppText>
       </View>
       <Button variant="tinted" icon="assignment" {...action} />
-      {isSheetOpen && isFocused && (
-        <RenewalSheet options={options} onClose={() => setIsSheetOpen(false)} />
-      )}
+      {isSheetOpen && <RenewalSheet options={options} onClose={() => setIsSheetOpen(false)} />}
     </Card>
   );
 }

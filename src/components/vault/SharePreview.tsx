@@ -8,7 +8,7 @@ import { useStrings } from '../../hooks/use-strings';
 import { createStylesHook } from '../../hooks/use-theme';
 import { useImageUri } from '../../hooks/vault/use-documents';
 import { AppText } from '../ui/AppText';
-import { ImageErrorNotice } from './ProblemNotice';
+import { ImageErrorNotice } from './DocumentProblemNotice';
 
 const WATERMARK_LINE_COUNT = 3;
 

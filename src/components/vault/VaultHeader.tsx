@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { vaultStrings } from '../../constants/i18n/vault';
 import { useStrings } from '../../hooks/use-strings';
-import { useDrafts } from '../../hooks/vault/use-documents';
+import { useDraftDocumentIds } from '../../hooks/vault/use-documents';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { TabHeader } from '../ui/TabHeader';
@@ -16,7 +16,7 @@ interface VaultHeaderProps {
 export function VaultHeader({ isLoading }: VaultHeaderProps): ReactElement {
   const navigation = useNavigation();
   const { title, subtitle, add, draft } = useStrings(vaultStrings);
-  const [draftDocumentId] = useDrafts();
+  const [draftDocumentId] = useDraftDocumentIds();
   const openEditor = (documentId: string | null): void =>
     navigation.navigate('VaultEditor', documentId === null ? undefined : { documentId });
 

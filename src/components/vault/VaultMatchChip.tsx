@@ -7,7 +7,7 @@ import { spacing } from '../../constants/theme';
 import { findChecklistMatch, getExpiryStatus } from '../../domain/vault/expiry';
 import { useNow } from '../../hooks/use-now';
 import { useStrings } from '../../hooks/use-strings';
-import { useRecords } from '../../hooks/vault/use-documents';
+import { useVaultRecords } from '../../hooks/vault/use-documents';
 import { formatNumericDate } from '../../utils/format-date';
 import { Chip } from '../ui/Chip';
 
@@ -20,7 +20,7 @@ export function VaultMatchChip({ vaultTypes }: VaultMatchChipProps): ReactElemen
   const { typeNouns } = useStrings(vaultStrings);
   const { match } = useStrings(vaultRenewalStrings);
   const now = useNow();
-  const record = findChecklistMatch(useRecords(), vaultTypes, now);
+  const record = findChecklistMatch(useVaultRecords(), vaultTypes, now);
   if (!record) return null;
   const typeNoun = typeNouns[record.type];
   const expiredOn = getExpiryStatus(record, now) === 'expired' ? record.expiresOn : null;

@@ -7,7 +7,7 @@ import { useReconcileReminders } from '../../hooks/vault/use-reconcile-reminders
 import { useVault } from '../../hooks/vault/use-vault';
 import { recoverDraftPhoto } from '../../services/vault/drafts';
 import { removeOrphanedImages } from '../../services/vault/write-documents';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 
 /** Locks the vault in the background, cleans up after the previous run and reconciles reminders. */
 export function VaultTasks(): null {
@@ -23,8 +23,8 @@ export function VaultTasks(): null {
   }, [lockStore]);
 
   useEffect(() => {
-    recoverDraftPhoto(vault).catch(reportError);
-    removeOrphanedImages(vault).catch(reportError);
+    recoverDraftPhoto(vault).catch(logError);
+    removeOrphanedImages(vault).catch(logError);
   }, [vault]);
 
   useEffect(() => {

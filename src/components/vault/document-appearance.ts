@@ -1,12 +1,6 @@
 import type { VaultDocumentType } from '@parvis/contract/procedures/constants';
-import type { ToneName } from '../../constants/theme';
 import type { ExpiryStatus } from '../../domain/vault/expiry';
-import type { IconName } from '../ui/Icon';
-
-interface Appearance {
-  icon: IconName;
-  tone: ToneName;
-}
+import type { Appearance } from '../ui/IconSquare';
 
 export const TYPE_APPEARANCES: Record<VaultDocumentType, Appearance> = {
   passport: { icon: 'flight-takeoff', tone: 'red' },

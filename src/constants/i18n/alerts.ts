@@ -55,7 +55,6 @@ export const alertStrings = defineDictionary(
       advice: 'Que faire ?',
       officialAdvice: 'Consignes de la préfecture',
       updated: (dateTime: string) => `Actualisée ${dateTime}`,
-      emergencyNumbers: 'Numéros d’urgence',
       unreachableTitle: 'Impossible de charger cette alerte',
       unreachableText:
         'Le service est injoignable. Suivez les consignes de la notification et écoutez la radio locale.',
@@ -171,7 +170,6 @@ export const alertStrings = defineDictionary(
       advice: 'What to do',
       officialAdvice: 'Instructions from the prefecture',
       updated: (dateTime) => `Updated ${dateTime}`,
-      emergencyNumbers: 'Emergency numbers',
       unreachableTitle: 'This alert could not be loaded',
       unreachableText:
         'The service is unreachable. Follow the instructions in the notification and listen to local radio.',

@@ -4,7 +4,6 @@ export const onboardingStrings = defineDictionary(
   {
     title: 'Bienvenue sur Parvis',
     subtitle: 'Vos démarches et les alertes de votre département, sans compte.',
-    emergencyNumbers: 'Numéros d’urgence',
     step: (index: number, count: number) => `Étape ${index} sur ${count}`,
     skip: 'Plus tard',
     notifications: {
@@ -23,7 +22,6 @@ export const onboardingStrings = defineDictionary(
   {
     title: 'Welcome to Parvis',
     subtitle: 'Your procedures and your department’s alerts, with no account.',
-    emergencyNumbers: 'Emergency numbers',
     step: (index, count) => `Step ${index} of ${count}`,
     skip: 'Not now',
     notifications: {

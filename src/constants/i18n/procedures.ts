@@ -46,7 +46,6 @@ export const procedureStrings = defineDictionary(
     onlineOptions: 'Sans attendre au guichet',
     optionKinds: {
       appointment_web: 'Sur internet',
-      appointment_phone: 'Par téléphone',
       teleprocedure: 'Service en ligne',
     },
     sendByEmail: 'Recevoir le dossier par e-mail',
@@ -99,7 +98,6 @@ export const procedureStrings = defineDictionary(
     onlineOptions: 'Skip the queue',
     optionKinds: {
       appointment_web: 'On the web',
-      appointment_phone: 'By phone',
       teleprocedure: 'Online service',
     },
     sendByEmail: 'Send forms and list by e-mail',

@@ -25,7 +25,7 @@ export function isExistingDate(printedDate: string): boolean {
   return date.isValid() && date.year() >= EARLIEST_YEAR;
 }
 
-/** `signatureText` is the date of signature as typed; today stands in for a missing one. */
+/** `signatureText` is the date of signature as typed; it defaults to today. */
 export function findDateRangeError(
   printedDate: string,
   range: TextFormField['dateRange'],

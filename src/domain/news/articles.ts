@@ -29,8 +29,3 @@ export function listIncomingArticles(articles: NewsItem[], shownArticles: NewsIt
   if (!oldestShownAt) return [];
   return articles.filter(({ id, publishedAt }) => !shownIds.has(id) && publishedAt > oldestShownAt);
 }
-
-/** `https://www.isere.gouv.fr/a` gives `isere.gouv.fr`. */
-export function getSourceDomain({ url }: NewsItem): string {
-  return new URL(url).hostname.replace(/^www\./, '');
-}

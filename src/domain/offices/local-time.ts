@@ -1,5 +1,3 @@
-import { DAY_MS } from '@parvis/contract/time';
-
 /** A wall-clock reading in one time zone. */
 export interface LocalTime {
   /** `YYYY-MM-DD` */
@@ -44,13 +42,4 @@ export function parseFormattedTime(text: string): LocalTime {
 
 export function getLocalTime(instant: Date, timeZone: string): LocalTime {
   return parseFormattedTime(getFormatter(timeZone).format(instant));
-}
-
-export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
-}
-
-/** 1 for Monday to 7 for Sunday. */
-export function getIsoWeekday(date: string): number {
-  return new Date(date).getUTCDay() || 7;
 }

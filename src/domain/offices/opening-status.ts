@@ -1,5 +1,6 @@
 import type { Office, OpeningPeriod } from '@parvis/contract/offices/schema';
-import { addDays, getIsoWeekday, type LocalTime } from './local-time';
+import { addDays, getIsoWeekday } from '../calendar-date';
+import type { LocalTime } from './local-time';
 
 /** Enough for an office that opens once a week, on a day that is a holiday twice in a row. */
 const SEARCH_DAY_COUNT = 28;

@@ -1,6 +1,7 @@
 import type { Office } from '@parvis/contract/offices/schema';
+import { HOUR_MS } from '@parvis/contract/time';
 
-const MAX_RECENT_AGE_MS = 2 * 3_600_000;
+const MAX_RECENT_AGE_MS = 2 * HOUR_MS;
 
 export interface WaitingTime {
   minutes: number;

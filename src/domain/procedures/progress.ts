@@ -1,5 +1,4 @@
-import { resolveProcedure } from '@parvis/contract/procedures/resolve';
-import type { CaseAnswers, Procedure } from '@parvis/contract/procedures/schema';
+import type { ResolvedProcedure } from '@parvis/contract/procedures/resolve';
 
 export interface ChecklistProgress {
   doneCount: number;
@@ -11,13 +10,10 @@ export interface ChecklistProgress {
 
 /** Counts only the ticks on documents that apply to the current answers. */
 export function getChecklistProgress(
-  procedure: Procedure,
-  checklist: { doneDocs: string[]; caseAnswers: CaseAnswers } | undefined,
+  resolved: ResolvedProcedure,
+  doneDocs: string[],
 ): ChecklistProgress {
-  const resolved = resolveProcedure(procedure, checklist?.caseAnswers ?? {});
-  const doneCount = resolved.requiredDocs.filter(({ id }) =>
-    checklist?.doneDocs.includes(id),
-  ).length;
+  const doneCount = resolved.requiredDocs.filter(({ id }) => doneDocs.includes(id)).length;
   const totalCount = resolved.requiredDocs.length;
   return {
     doneCount,

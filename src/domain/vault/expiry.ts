@@ -1,5 +1,5 @@
 import type { VaultDocumentType } from '@parvis/contract/procedures/constants';
-import { countDaysUntil } from './calendar-date';
+import { countDaysUntil } from '../calendar-date';
 import type { VaultRecord } from './document';
 
 type Expirable = Pick<VaultRecord, 'expiresOn' | 'remindDaysBefore'>;

@@ -1,4 +1,4 @@
-import { addDays, createLocalDate, getCalendarDate } from './calendar-date';
+import { addDays, createLocalDate, getCalendarDate } from '../calendar-date';
 import type { VaultRecord } from './document';
 
 const REMINDER_HOUR = 9;

@@ -1,5 +1,5 @@
 import type { VaultDocumentType } from '@parvis/contract/procedures/constants';
-import { addMonths, getCalendarDate } from './calendar-date';
+import { addMonths, getCalendarDate } from '../calendar-date';
 import type { VaultRecord } from './document';
 import { getExpiryStatus, sortByUrgency } from './expiry';
 

@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { isAlertUnread } from '../../domain/alerts/alert-list';
 import { listAlertReads, saveAlertRead } from '../../storage/alerts/alert-marks';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 import { useSession } from '../use-session';
 
 const QUERY_KEY = ['alertReads'];
@@ -28,6 +28,6 @@ export function useMarkAlertRead({ id, severity }: Alert): void {
     if (!isFocused) return;
     saveAlertRead(database, id, { severity, readAt: Date.now() })
       .then(() => queryClient.invalidateQueries({ queryKey: QUERY_KEY }))
-      .catch(reportError);
+      .catch(logError);
   }, [database, queryClient, id, severity, isFocused]);
 }

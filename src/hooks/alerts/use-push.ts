@@ -9,7 +9,7 @@ import {
   type PushStatus,
 } from '../../services/alerts/sync-push-registration';
 import type { NotificationChannel } from '../../services/device/notifications';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 import { useIsOnline } from '../use-connectivity';
 import { usePermission } from '../use-permission';
 import { useServices, useSession } from '../use-session';
@@ -57,7 +57,7 @@ export function usePushListeners(): void {
   const { pushChannel } = session.services;
 
   useEffect(
-    () => pushChannel.onMessage((message) => void receivePush(session, message).catch(reportError)),
+    () => pushChannel.onMessage((message) => void receivePush(session, message).catch(logError)),
     [pushChannel, session],
   );
 
@@ -85,7 +85,7 @@ export function useAlertChannels(): void {
         name: levels[severity],
         importance: CHANNEL_IMPORTANCES[severity],
       };
-      notifications.configureChannel(channel).catch(reportError);
+      notifications.configureChannel(channel).catch(logError);
     }
   }, [notifications, levels]);
 }

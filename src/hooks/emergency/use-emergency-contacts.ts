@@ -2,11 +2,12 @@ import {
   emergencyContactListSchema,
   type EmergencyContact,
 } from '@parvis/contract/emergency/schema';
+import { HOUR_MS } from '@parvis/contract/time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useOptionalDepartment } from '../departments/use-departments';
 import { useSession } from '../use-session';
 
-const STALE_TIME_MS = 6 * 3_600_000;
+const STALE_TIME_MS = 6 * HOUR_MS;
 
 /** The chosen department's centres. Sends no request before a department is chosen. */
 export function useEmergencyContacts(): UseQueryResult<EmergencyContact[]> {

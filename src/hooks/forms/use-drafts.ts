@@ -11,7 +11,7 @@ import { useStrings } from '../use-strings';
 const DRAFTS_QUERY_KEY = ['formDrafts'];
 
 /** Read again each time the screen regains focus, and not at each keystroke in the editor. */
-export function useDrafts(): FormDraft[] {
+export function useFormDrafts(): FormDraft[] {
   const { database } = useSession();
   const { data, refetch } = useQuery({
     queryKey: DRAFTS_QUERY_KEY,

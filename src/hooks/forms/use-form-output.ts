@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createFormOutput, type FormOutput } from '../../services/forms/pdf-files';
 import { useSession } from '../use-session';
 
-/** Fills the form. If its blank PDF was out of reach, tries again when the network returns. */
+/** Fills the form. If the download of its blank PDF failed, tries again when the network returns. */
 export function useFormOutput(
   definition: FormDefinition,
   fields: FormValues,

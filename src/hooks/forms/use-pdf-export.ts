@@ -3,7 +3,7 @@ import { formStrings } from '../../constants/i18n/forms';
 import { exportPdf, type PdfAction } from '../../services/forms/export-pdf';
 import type { PdfFile } from '../../services/forms/pdf-files';
 import { showToast } from '../../stores/toast-store';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 import { useServices } from '../use-session';
 import { useStrings } from '../use-strings';
 
@@ -27,7 +27,7 @@ export function usePdfExport(): PdfExport {
       try {
         await exportPdf(services, action, await getFile());
       } catch (error) {
-        reportError(error);
+        logError(error);
         showToast(failed, 'error');
       }
       isPendingRef.current = false;

@@ -23,7 +23,7 @@ export function useLicenceRecords(): UseQueryResult<LicenceRecords> {
   });
 }
 
-export function useRecordWriter(): RecordWriter {
+export function useLicenceRecordWriter(): RecordWriter {
   const { queryClient, services } = useSession();
   const { saveFailed } = useStrings(commonStrings);
   const showSaveError = (): void => showToast(saveFailed, 'error');

@@ -9,7 +9,7 @@ import { getLookupProblem, type LookupProblem } from '../../services/licence/lic
 import { deleteLookup, saveLookup } from '../../storage/licence/licence-records';
 import { useSession } from '../use-session';
 import { useStrings } from '../use-strings';
-import { useRecordWriter } from './use-licence-records';
+import { useLicenceRecordWriter } from './use-licence-records';
 
 interface LookupForm {
   neph: string;
@@ -25,7 +25,7 @@ interface LookupForm {
 export function useLookupForm(initialNeph: string, onSettled: () => void): LookupForm {
   const session = useSession();
   const { lookup: strings } = useStrings(licenceStrings);
-  const { saveRecord, eraseRecord } = useRecordWriter();
+  const { saveRecord, eraseRecord } = useLicenceRecordWriter();
   const [problem, setProblem] = useState<LookupProblem | null>(null);
 
   function validateNeph(input: string): string | undefined {

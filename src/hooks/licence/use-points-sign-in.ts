@@ -7,7 +7,7 @@ import { getSignInProblem, type SignInProblem } from '../../services/licence/lic
 import { deleteBalance, saveBalance } from '../../storage/licence/licence-records';
 import { useSession } from '../use-session';
 import { useStrings } from '../use-strings';
-import { useRecordWriter } from './use-licence-records';
+import { useLicenceRecordWriter } from './use-licence-records';
 
 interface PointsSignIn {
   isPending: boolean;
@@ -19,7 +19,7 @@ interface PointsSignIn {
 export function usePointsSignIn(): PointsSignIn {
   const session = useSession();
   const { points: strings } = useStrings(licenceStrings);
-  const { saveRecord, eraseRecord } = useRecordWriter();
+  const { saveRecord, eraseRecord } = useLicenceRecordWriter();
   const [problem, setProblem] = useState<SignInProblem | null>(null);
   const { mutate, isPending } = useMutation({
     mutationFn: () => fetchPointsBalance(session),

@@ -12,7 +12,7 @@ interface ArticleState {
   /** Undefined until it is loaded, and null if it is not published. */
   article: NewsItem | null | undefined;
   isError: boolean;
-  retry(): void;
+  refetchArticle(): void;
 }
 
 /** Reads the saved list, and requests only an article that it lacks, as a deep link's may be. */
@@ -30,6 +30,6 @@ export function useArticle(articleId: string): ArticleState {
   return {
     article: savedArticle ?? query.data,
     isError: query.isError,
-    retry: () => void query.refetch(),
+    refetchArticle: () => void query.refetch(),
   };
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { listReadArticleIds, saveReadArticleId } from '../../storage/news/reads';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 import { useSession } from '../use-session';
 
 const READ_IDS_KEY = ['news', 'readIds'];
@@ -23,6 +23,6 @@ export function useMarkAsRead(articleId: string): void {
   useEffect(() => {
     saveReadArticleId(database, articleId)
       .then(() => queryClient.invalidateQueries({ queryKey: READ_IDS_KEY }))
-      .catch(reportError);
+      .catch(logError);
   }, [database, queryClient, articleId]);
 }

@@ -40,7 +40,7 @@ export function useChecklist(procedure: Procedure): Checklist {
 
   return {
     resolved,
-    progress: getChecklistProgress(procedure, state),
+    progress: getChecklistProgress(resolved, doneDocs),
     doneDocs,
     toggleDocument: (documentId) =>
       saveChanges({

@@ -10,7 +10,7 @@ import { discardDraft, storeDraft, submitDraft } from '../../services/reports/dr
 import { savePhotoFile } from '../../services/reports/photo-files';
 import { getReportRuntime, invalidateReports } from '../../services/reports/report-runtime';
 import { showToast } from '../../stores/toast-store';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 import { useDepartment } from '../departments/use-departments';
 import { useSession } from '../use-session';
 import { useStrings } from '../use-strings';
@@ -22,8 +22,8 @@ interface ReportFormActions {
   pickPhoto(source: PhotoSource): Promise<PhotoResult>;
   attachPhoto(photo: Photo): Promise<void>;
   /** Each resolves to whether it succeeded, and shows a failure as a toast. */
-  submit(content: ReportContent): Promise<boolean>;
-  discard(): Promise<boolean>;
+  submitReport(content: ReportContent): Promise<boolean>;
+  discardForm(): Promise<boolean>;
 }
 
 /** The first stage only types the input: a draft also holds incomplete values. */
@@ -38,7 +38,7 @@ export function useReportForm(key: string, initialDraft: ReportDraft): ReportFor
   const isFinishedRef = useRef(false);
 
   function showSaveError(error: unknown): void {
-    reportError(error);
+    logError(error);
     if (!session.signal.aborted) showToast(saveFailed, 'error');
   }
 
@@ -59,7 +59,7 @@ export function useReportForm(key: string, initialDraft: ReportDraft): ReportFor
     };
   }, [form, session]);
 
-  async function finish(task: () => Promise<void>): Promise<boolean> {
+  async function finishDraft(task: () => Promise<void>): Promise<boolean> {
     if (isFinishedRef.current) return false;
     isFinishedRef.current = true;
     try {
@@ -89,8 +89,8 @@ export function useReportForm(key: string, initialDraft: ReportDraft): ReportFor
     },
     attachPhoto: (photo) =>
       savePhotoFile(session, photo).then((path) => form.setValue('photoPath', path), showSaveError),
-    submit: (content) =>
-      finish(async () => {
+    submitReport: (content) =>
+      finishDraft(async () => {
         const { localId, photoPath } = form.getValues();
         const createdAt = new Date().toISOString();
         const departmentCode = department.code;
@@ -103,6 +103,6 @@ export function useReportForm(key: string, initialDraft: ReportDraft): ReportFor
         });
         void getReportRuntime(session).sender.sendQueue();
       }),
-    discard: () => finish(() => discardDraft(session, key)),
+    discardForm: () => finishDraft(() => discardDraft(session, key)),
   };
 }

@@ -13,7 +13,7 @@ import {
 } from '../../domain/vault/document-form';
 import type { PhotoResult, PhotoSource } from '../../services/device/photos';
 import { pickDraftPhoto, removeDraft, saveDraft } from '../../services/vault/drafts';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 import { useSaveDocument } from './use-document-mutations';
 import { invalidateVaultLists } from './use-documents';
 import type { EditorSource } from './use-editor-source';
@@ -25,7 +25,7 @@ export type DocumentForm = UseFormReturn<DocumentFormValues, unknown, DocumentIn
 export interface DocumentEditorState {
   form: DocumentForm;
   isSaving: boolean;
-  save(input: DocumentInput): Promise<void>;
+  saveDocument(input: DocumentInput): Promise<void>;
   pickPhoto(side: DocumentSide, source: PhotoSource): Promise<PhotoResult>;
   /** Set while leaving with unsaved changes awaits confirmation. */
   discardRequest: { confirm(): void; cancel(): void } | null;
@@ -50,12 +50,12 @@ export function useDocumentEditor({ document, draft }: EditorSource): DocumentEd
   function discardDraft(): void {
     removeDraft(vault, documentId)
       .then(() => invalidateVaultLists(queryClient))
-      .catch(reportError);
+      .catch(logError);
   }
 
   const handleAppStateChange = useEffectEvent((appState: string) => {
     if (appState !== 'background' || !hasChanges) return;
-    saveDraft(vault, documentId, form.getValues()).catch(reportError);
+    saveDraft(vault, documentId, form.getValues()).catch(logError);
   });
   const handleBeforeRemove = useEffectEvent(() => {
     if (!hasChanges) discardDraft();
@@ -77,7 +77,7 @@ export function useDocumentEditor({ document, draft }: EditorSource): DocumentEd
     form,
     isSaving: form.formState.isSubmitting || isSaved,
     // `useSaveDocument` shows the failure, and the form stays open.
-    save: (input) => mutation.mutateAsync(input).catch(reportError),
+    saveDocument: (input) => mutation.mutateAsync(input).catch(logError),
     pickPhoto: (side, source) =>
       lockStore
         .getState()

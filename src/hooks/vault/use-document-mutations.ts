@@ -7,7 +7,7 @@ import { getExpiryStatus } from '../../domain/vault/expiry';
 import { removeDraft } from '../../services/vault/drafts';
 import { deleteDocument, saveDocument } from '../../services/vault/write-documents';
 import { showToast } from '../../stores/toast-store';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 import { usePermission } from '../use-permission';
 import { useStrings } from '../use-strings';
 import { invalidateVaultLists } from './use-documents';
@@ -33,9 +33,9 @@ export function useSaveDocument(
     async onSuccess(_result, input) {
       const needsReminder = !['expired', 'no_expiry'].includes(getExpiryStatus(input, new Date()));
       if (needsReminder && permission.state === 'requestable') {
-        await lockStore.getState().runSystemUi(permission.request).catch(reportError);
+        await lockStore.getState().runSystemUi(permission.requestPermission).catch(logError);
       }
-      await removeDraft(vault, documentId).catch(reportError);
+      await removeDraft(vault, documentId).catch(logError);
       await reconcileReminders();
       await invalidateVaultLists(queryClient);
       showToast(saved);
@@ -57,7 +57,7 @@ export function useDeleteDocument(
   return useMutation({
     mutationFn: () => deleteDocument(vault, documentId),
     async onSuccess() {
-      await removeDraft(vault, documentId).catch(reportError);
+      await removeDraft(vault, documentId).catch(logError);
       await reconcileReminders();
       showToast(deletion.done);
       onDeleted();

@@ -1,6 +1,7 @@
 import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { fromByteArray } from 'base64-js';
 import type { StoredImage, VaultDocument, VaultRecord } from '../../domain/vault/document';
-import { listDrafts } from '../../services/vault/drafts';
+import { listDraftDocumentIds } from '../../services/vault/drafts';
 import { listDocuments, readImage } from '../../services/vault/read-documents';
 import { listRecords } from '../../storage/vault/records';
 import { createJpegDataUri } from '../../utils/bytes';
@@ -15,7 +16,7 @@ export function invalidateVaultLists(queryClient: QueryClient): Promise<void> {
 }
 
 /** Decrypts nothing. Empty while the vault is locked. */
-export function useRecords(): VaultRecord[] {
+export function useVaultRecords(): VaultRecord[] {
   const { database } = useVault();
   const isLocked = useIsVaultLocked();
   const { data } = useQuery({
@@ -38,11 +39,11 @@ export function useDocuments(): UseQueryResult<VaultDocument[]> {
   });
 }
 
-export function useDrafts(): (string | null)[] {
+export function useDraftDocumentIds(): (string | null)[] {
   const vault = useVault();
   const { data } = useQuery({
     queryKey: [LIST_QUERY_KEY, 'drafts'],
-    queryFn: () => listDrafts(vault),
+    queryFn: () => listDraftDocumentIds(vault),
     staleTime: Infinity,
   });
   return data ?? [];
@@ -57,7 +58,7 @@ export function useImageUri(
   const vault = useVault();
   return useQuery({
     queryKey: ['vaultImage', image.path],
-    queryFn: async () => createJpegDataUri(await readImage(vault, keyId, image)),
+    queryFn: async () => createJpegDataUri(fromByteArray(await readImage(vault, keyId, image))),
     enabled: isEnabled,
     staleTime: Infinity,
     gcTime: 0,

@@ -1,7 +1,7 @@
 import { commonStrings } from '../../constants/i18n/common';
 import { vaultLockStrings } from '../../constants/i18n/vault-lock';
 import { showToast } from '../../stores/toast-store';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 import { useServices } from '../use-session';
 import { useSetting, useUpdateSettings } from '../use-settings';
 import { useStrings } from '../use-strings';
@@ -36,6 +36,6 @@ export function useLockSetting(): LockSetting {
 
   return {
     isEnabled: useSetting('vaultLock'),
-    setEnabled: (isEnabled) => void (isEnabled ? enableLock() : disableLock()).catch(reportError),
+    setEnabled: (isEnabled) => void (isEnabled ? enableLock() : disableLock()).catch(logError),
   };
 }

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { reconcileReminders } from '../../services/vault/reminders';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 import { useLanguage } from '../use-strings';
 import { invalidateVaultLists } from './use-documents';
 import { useVault } from './use-vault';
@@ -15,7 +15,7 @@ export function useReconcileReminders(): () => Promise<void> {
     try {
       if (await reconcileReminders(vault, language)) await invalidateVaultLists(queryClient);
     } catch (error) {
-      reportError(error);
+      logError(error);
     }
   }, [vault, language, queryClient]);
 }

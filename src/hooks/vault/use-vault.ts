@@ -1,4 +1,9 @@
-import { createVault } from '../../services/vault/vault';
-import { createSessionHook } from './create-session-hook';
+import { memoizeBySession } from '../../services/memoize-by-session';
+import { createVault, type Vault } from '../../services/vault/vault';
+import { useSession } from '../use-session';
 
-export const useVault = createSessionHook(createVault);
+const getVault = memoizeBySession(createVault);
+
+export function useVault(): Vault {
+  return getVault(useSession());
+}

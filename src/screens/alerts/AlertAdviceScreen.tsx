@@ -1,7 +1,7 @@
 import { ALERT_CATEGORIES, type AlertCategory } from '@parvis/contract/alerts/constants';
 import { useState, type ReactElement } from 'react';
 import { AdviceCard } from '../../components/alerts/AdviceCard';
-import { EmergencyNumbersButton } from '../../components/alerts/EmergencyNumbersButton';
+import { EmergencyNumbersButton } from '../../components/emergency/EmergencyNumbersButton';
 import { FilterChips } from '../../components/ui/FilterChips';
 import { Screen } from '../../components/ui/Screen';
 import { alertAdviceStrings } from '../../constants/i18n/alert-advice';

@@ -1,12 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { AlertDetails } from '../../components/alerts/AlertDetails';
-import { EmergencyNumbersButton } from '../../components/alerts/EmergencyNumbersButton';
+import { EmergencyNumbersButton } from '../../components/emergency/EmergencyNumbersButton';
 import { MissingAlert } from '../../components/alerts/MissingAlert';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { alertStrings } from '../../constants/i18n/alerts';
 import { commonStrings } from '../../constants/i18n/common';
-import { createShareText } from '../../domain/alerts/alert-text';
+import { createShareText } from '../../utils/format-alert';
 import { parseAlertTopic } from '../../domain/alerts/alert-topic';
 import { useAlerts } from '../../hooks/alerts/use-alerts';
 import { useDepartment } from '../../hooks/departments/use-departments';

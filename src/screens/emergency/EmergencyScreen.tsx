@@ -22,7 +22,7 @@ function NumberLists({ onSelect }: NumberListsProps): ReactElement {
   const hasDepartment = useOptionalDepartment() !== undefined;
   const query = useEmergencyContacts();
   const positionState = usePosition();
-  const { position, locate } = positionState;
+  const { position, requestPosition } = positionState;
   return (
     <>
       {hasDepartment ? (
@@ -30,7 +30,7 @@ function NumberLists({ onSelect }: NumberListsProps): ReactElement {
       ) : (
         <LocationNotice positionState={positionState} permissionText={enablePosition} />
       )}
-      {position && <PositionCard position={position} onRefresh={locate} />}
+      {position && <PositionCard position={position} onRefresh={requestPosition} />}
       {query.data && <DepartmentContacts contacts={query.data} onSelect={onSelect} />}
       <UsefulNumbers onSelect={onSelect} />
     </>

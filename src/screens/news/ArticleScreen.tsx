@@ -19,12 +19,12 @@ export function ArticleScreen({ route, navigation }: ScreenProps<'Article'>): Re
   const strings = useStrings(newsStrings).article;
   const { share } = useStrings(commonStrings);
   const { openWebPage, shareText } = useLinks();
-  const { article, isError, retry } = useArticle(articleId);
+  const { article, isError, refetchArticle } = useArticle(articleId);
 
   if (article === undefined) {
     return (
       <Screen>
-        {isError ? <LoadErrorState onRetry={retry} /> : <NewsSkeleton rowCount={0} />}
+        {isError ? <LoadErrorState onRetry={refetchArticle} /> : <NewsSkeleton rowCount={0} />}
       </Screen>
     );
   }

@@ -8,7 +8,7 @@ import { usePermission } from '../../hooks/use-permission';
 import { useUpdateSettings } from '../../hooks/use-settings';
 import { useStrings } from '../../hooks/use-strings';
 import type { ScreenProps } from '../../navigation/routes';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 
 const ILLUSTRATIONS = {
   notifications: { icons: ['notifications-active', 'ac-unit', 'flood'], tone: 'orange' },
@@ -34,7 +34,7 @@ export function PermissionsScreen({ navigation, route }: ScreenProps<'Permission
         <>
           <Button
             label={strings[name].allow}
-            onPress={() => permission.request().catch(reportError).then(goToNextStep)}
+            onPress={() => permission.requestPermission().catch(logError).then(goToNextStep)}
           />
           <Button variant="text" label={strings.skip} onPress={goToNextStep} />
         </>

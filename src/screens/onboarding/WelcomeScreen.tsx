@@ -2,8 +2,8 @@ import type { Department } from '@parvis/contract/departments';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DepartmentPicker } from '../../components/departments/DepartmentPicker';
+import { EmergencyNumbersButton } from '../../components/emergency/EmergencyNumbersButton';
 import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
 import { HeroCard } from '../../components/ui/HeroCard';
 import { Logo } from '../../components/ui/Logo';
 import { Screen } from '../../components/ui/Screen';
@@ -26,19 +26,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   }
 
   return (
-    <Screen
-      hasHeader={false}
-      isScrollable={false}
-      footer={
-        <Button
-          variant="tinted"
-          tone="red"
-          icon="call"
-          label={strings.emergencyNumbers}
-          onPress={() => navigation.navigate('Emergency')}
-        />
-      }
-    >
+    <Screen hasHeader={false} isScrollable={false} footer={<EmergencyNumbersButton />}>
       <DepartmentPicker
         onSelect={selectDepartment}
         header={

@@ -9,7 +9,8 @@ import {
   savePushConfirmation,
   type PushConfirmation,
 } from '../../storage/alerts/push-confirmation';
-import { createTaskQueue, type TaskQueue } from '../../utils/task-queue';
+import { createTaskQueue } from '../../utils/task-queue';
+import { memoizeBySession } from '../memoize-by-session';
 import type { Session } from '../session';
 import { deletePushRegistration } from './unregister-push';
 
@@ -17,7 +18,7 @@ const RENEWAL_INTERVAL_MS = DAY_MS;
 
 export type PushStatus = 'active' | 'no_permission' | 'no_category' | 'no_token' | 'no_gateway';
 
-const queueBySession = new WeakMap<Session, TaskQueue>();
+const getTaskQueue = memoizeBySession(createTaskQueue);
 
 /** The `pushToken` setting is not null while the server may hold a registration. */
 async function removeRegistration({ api, database, settingsStore }: Session): Promise<void> {
@@ -87,7 +88,6 @@ async function reconcileRegistration(session: Session): Promise<PushStatus> {
  * server is unreachable. Calls run one at a time, so that an older request never lands last.
  */
 export function syncPushRegistration(session: Session): Promise<PushStatus> {
-  const enqueueTask = queueBySession.get(session) ?? createTaskQueue();
-  queueBySession.set(session, enqueueTask);
+  const enqueueTask = getTaskQueue(session);
   return enqueueTask(() => reconcileRegistration(session));
 }

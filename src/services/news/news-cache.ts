@@ -1,7 +1,7 @@
 import type { NewsChannel } from '@parvis/contract/news/channel';
 import { matchQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { readNewsPages, saveNewsPages, type NewsPage } from '../../storage/news/lists';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 import type { Session } from '../session';
 import { FIRST_PAGE_CURSOR, getNextCursor } from './news-api';
 
@@ -23,7 +23,7 @@ export async function connectNewsCache(
       event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
     if (!isFetchResult || !matchQuery({ queryKey }, event.query)) return;
     const { pages }: InfiniteData<NewsPage> = event.query.state.data;
-    saveNewsPages(database, channel, pages).catch(reportError);
+    saveNewsPages(database, channel, pages).catch(logError);
   });
 
   const pages = await readNewsPages(database, channel);

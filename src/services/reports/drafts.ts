@@ -6,13 +6,8 @@ import {
   type ReportDraft,
 } from '../../domain/reports/report';
 import { deleteDraft, listDrafts, saveDraft } from '../../storage/reports/drafts';
-import {
-  deleteReport,
-  enqueueReport,
-  findReport,
-  type NewReport,
-} from '../../storage/reports/reports';
-import { reportError } from '../../utils/report-error';
+import { enqueueReport, findReport, type NewReport } from '../../storage/reports/reports';
+import { logError } from '../../utils/log-error';
 import type { Session } from '../session';
 import { removeUnusedPhotoFiles, savePhotoFile } from './photo-files';
 
@@ -31,10 +26,10 @@ export async function recoverDrafts(session: Session): Promise<boolean> {
   for (const [key, draft] of interruptedDrafts) {
     const closedDraft = { ...draft, isPickerOpen: false };
     await storeDraft(session, key, closedDraft);
-    const photoPath = await recoverPhotoPath(session).catch(reportError);
+    const photoPath = await recoverPhotoPath(session).catch(logError);
     if (photoPath) await storeDraft(session, key, { ...closedDraft, photoPath });
   }
-  await removeUnusedPhotoFiles(session).catch(reportError);
+  await removeUnusedPhotoFiles(session).catch(logError);
   return interruptedDrafts.length > 0;
 }
 
@@ -53,7 +48,7 @@ export function storeDraft({ database }: Session, key: string, draft: ReportDraf
 
 export async function discardDraft(session: Session, key: string): Promise<void> {
   await deleteDraft(session.database, key);
-  await removeUnusedPhotoFiles(session).catch(reportError);
+  await removeUnusedPhotoFiles(session).catch(logError);
 }
 
 /** Turns the draft into a queued report in one transaction. */
@@ -62,14 +57,5 @@ export async function submitDraft(session: Session, key: string, report: NewRepo
     await enqueueReport(transaction, report);
     await deleteDraft(transaction, key);
   });
-  await removeUnusedPhotoFiles(session).catch(reportError);
-}
-
-/** Deletes the phone's copy, with its photo and any draft that edits it. */
-export async function discardReport(session: Session, localId: string): Promise<void> {
-  await session.database.runTransaction(async (transaction) => {
-    await deleteReport(transaction, localId);
-    await deleteDraft(transaction, localId);
-  });
-  await removeUnusedPhotoFiles(session).catch(reportError);
+  await removeUnusedPhotoFiles(session).catch(logError);
 }

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
+import { memoizeBySession } from '../memoize-by-session';
 import type { Session } from '../session';
 import { recoverDrafts } from './drafts';
 import { createReportSender, type ReportSender } from './report-sender';
@@ -12,8 +13,6 @@ interface ReportRuntime {
   /** Starts the recovery of interrupted drafts on the first call. Await it before reading a draft. */
   recoverDraftsOnce(): Promise<boolean>;
 }
-
-const runtimes = new WeakMap<Session, ReportRuntime>();
 
 export function invalidateReports({ queryClient }: Session): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: [REPORTS_QUERY_KEY] });
@@ -29,7 +28,7 @@ function createReportRuntime(session: Session): ReportRuntime {
     }),
     recoverDraftsOnce() {
       recovery ??= recoverDrafts(session).catch((error: unknown) => {
-        reportError(error);
+        logError(error);
         return false;
       });
       return recovery;
@@ -38,8 +37,4 @@ function createReportRuntime(session: Session): ReportRuntime {
 }
 
 /** One per session, so that there is one sender. */
-export function getReportRuntime(session: Session): ReportRuntime {
-  const runtime = runtimes.get(session) ?? createReportRuntime(session);
-  runtimes.set(session, runtime);
-  return runtime;
-}
+export const getReportRuntime = memoizeBySession(createReportRuntime);

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@parvis/contract/time';
 import { createStore, type StoreApi } from 'zustand';
 import {
   findReport,
@@ -5,14 +6,14 @@ import {
   listSendableIds,
   saveRetryTime,
 } from '../../storage/reports/reports';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 import type { Session } from '../session';
 import { sendReport, type SendOutcome } from './send-report';
 
 const FIRST_BACKOFF_MS = 2000;
 const MAX_BACKOFF_MS = 5 * 60_000;
 /** Bounds a `Retry-After`, so that neither a wrong header nor a clock set back stalls the queue. */
-const MAX_PAUSE_MS = 6 * 3_600_000;
+const MAX_PAUSE_MS = 6 * HOUR_MS;
 
 interface SenderState {
   /** The `localId` of the request in flight. */
@@ -76,7 +77,7 @@ export function createReportSender(session: Session, options: SenderOptions): Re
       }
       return outcome;
     } catch (error) {
-      reportError(error);
+      logError(error);
       return { kind: 'failed' };
     } finally {
       store.setState({ sendingId: null });
@@ -105,7 +106,7 @@ export function createReportSender(session: Session, options: SenderOptions): Re
     isRunWaiting = false;
     clearTimeout(retryTimer);
     const delayMs = await runPass().catch((error: unknown) => {
-      reportError(error);
+      logError(error);
       return computeBackoffMs(failureCount);
     });
     failureCount = delayMs === null ? 0 : failureCount + 1;

@@ -9,7 +9,7 @@ const BASE_TIMEOUT_MS = 20_000;
 /** About 40 kbit/s: a photo must get through on a weak rural signal. */
 const MIN_UPLOAD_BYTES_PER_MS = 5;
 
-/** The API's own verdicts. Any other answer, a proxy's 400 included, is retried. */
+/** The API's error codes that are not retried. Any other response, a proxy's 400 included, is retried. */
 const REFUSALS_BY_CODE: Record<string, Refusal | undefined> = {
   invalid_request: 'content',
   invalid_photo: 'photo',

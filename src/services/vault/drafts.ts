@@ -1,7 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import type { DocumentSide } from '../../domain/vault/document';
 import type { DocumentFormValues, ImageInput } from '../../domain/vault/document-form';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 import type { Photo, PhotoResult, PhotoSource } from '../device/photos';
 import { decryptJson, encryptJson } from './keyring';
 import type { Vault } from './vault';
@@ -45,7 +45,7 @@ export function createImageInput({ bytes, thumbnailBytes }: Photo): ImageInput {
 }
 
 /** The document id of each draft, or null for the draft of a new document. */
-export async function listDrafts(vault: Vault): Promise<(string | null)[]> {
+export async function listDraftDocumentIds(vault: Vault): Promise<(string | null)[]> {
   const names = await vault.services.documentFiles.listFiles(DRAFT_DIRECTORY);
   return names.map((name) => (name === NEW_DOCUMENT_FILE_NAME ? null : name));
 }
@@ -81,11 +81,11 @@ export async function pickDraftPhoto(
   const targetBytes = new TextEncoder().encode(JSON.stringify(target));
   await saveDraft(vault, target.documentId, values)
     .then(() => documentFiles.write(PICKER_TARGET_PATH, targetBytes))
-    .catch(reportError);
+    .catch(logError);
   try {
     return await photos.pickPhoto(source);
   } finally {
-    await documentFiles.remove(PICKER_TARGET_PATH).catch(reportError);
+    await documentFiles.remove(PICKER_TARGET_PATH).catch(logError);
   }
 }
 

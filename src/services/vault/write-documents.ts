@@ -2,7 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { listImagePaths, type StoredImage, type VaultRecord } from '../../domain/vault/document';
 import type { DocumentInput } from '../../domain/vault/document-form';
 import { deleteRecord, findRecord, listRecords, saveRecord } from '../../storage/vault/records';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 import { removeSharedFiles } from '../shared-files';
 import { encryptJson, type VaultKey } from './keyring';
 import type { Vault } from './vault';
@@ -81,7 +81,7 @@ export function saveDocument(vault: Vault, id: string | null, input: DocumentInp
     try {
       await writeDocument(vault, id, input);
     } finally {
-      await removeUnreferencedImages(vault).catch(reportError);
+      await removeUnreferencedImages(vault).catch(logError);
     }
   });
 }
@@ -89,8 +89,8 @@ export function saveDocument(vault: Vault, id: string | null, input: DocumentInp
 export function deleteDocument(vault: Vault, id: string): Promise<void> {
   return vault.runExclusive(async () => {
     await deleteRecord(vault.database, id);
-    await removeSharedFiles(vault.services, id).catch(reportError);
-    await removeUnreferencedImages(vault).catch(reportError);
+    await removeSharedFiles(vault.services, id).catch(logError);
+    await removeUnreferencedImages(vault).catch(logError);
   });
 }
 

@@ -1,4 +1,4 @@
-export const createFormTables = `
+export const FORM_TABLES_SQL = `
   CREATE TABLE form_drafts (
     id TEXT PRIMARY KEY,
     form_code TEXT NOT NULL,

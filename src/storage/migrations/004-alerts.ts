@@ -1,4 +1,4 @@
-export const createAlertTables = `
+export const ALERT_TABLES_SQL = `
   CREATE TABLE alert_reads (
     alert_id TEXT PRIMARY KEY,
     severity TEXT NOT NULL,

@@ -1,4 +1,4 @@
-export const createReportTables = `
+export const REPORT_TABLES_SQL = `
   CREATE TABLE reports (
     local_id TEXT PRIMARY KEY,
     server_id TEXT,

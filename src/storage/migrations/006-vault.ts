@@ -1,4 +1,4 @@
-export const createVaultTables = `
+export const VAULT_TABLES_SQL = `
   CREATE TABLE vault_documents (
     id TEXT PRIMARY KEY,
     type TEXT NOT NULL,

@@ -1,4 +1,4 @@
-export const createLicenceTables = `
+export const LICENCE_TABLES_SQL = `
   CREATE TABLE licence_balance (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     points INTEGER NOT NULL,

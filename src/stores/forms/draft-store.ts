@@ -9,7 +9,7 @@ import {
 } from '../../domain/forms/drafts';
 import type { SqlExecutor } from '../../storage/database';
 import { saveDraft } from '../../storage/forms/drafts';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 
 interface DraftStoreState {
   draft: FormDraft;
@@ -22,7 +22,7 @@ interface DraftStoreState {
   /** Returns false on the first step, and on the review of a draft that opened there. */
   openPreviousStep(): boolean;
   /** Writes the whole draft, so it also retries failed writes. */
-  save(): void;
+  persistDraft(): void;
 }
 
 export type DraftStore = StoreApi<DraftStoreState>;
@@ -38,11 +38,11 @@ export function createDraftStore(
     // Going back from a finished draft leaves the form: each earlier step would be saved.
     const isFinishedOnOpen = initialState.draft.stepId === REVIEW_STEP_ID;
 
-    function save(): void {
+    function persistDraft(): void {
       saveDraft(database, getState().draft).then(
         () => setState({ saveStatus: 'saved' }),
         (error: unknown) => {
-          reportError(error);
+          logError(error);
           setState({ saveStatus: 'failed' });
         },
       );
@@ -56,18 +56,18 @@ export function createDraftStore(
     function openStep(stepId: string): void {
       if (stepId === REVIEW_STEP_ID) isRevising = false;
       setState(({ draft }) => ({ draft: { ...draft, stepId } }));
-      save();
+      persistDraft();
     }
 
     return {
       ...initialState,
-      save,
+      persistDraft,
       updateFields(changes) {
         const { draft } = getState();
         if (Object.entries(changes).every(([id, value]) => draft.fields[id] === value)) return;
         const fields = { ...draft.fields, ...changes };
         setState({ draft: { ...draft, fields, updatedAt: new Date().toISOString() } });
-        save();
+        persistDraft();
       },
       reviseSection(sectionId) {
         isRevising = true;

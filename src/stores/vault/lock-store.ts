@@ -5,7 +5,7 @@ import type {
   AuthenticationResult,
   BiometricService,
 } from '../../services/device/vault/biometrics';
-import { reportError } from '../../utils/report-error';
+import { logError } from '../../utils/log-error';
 
 /** The app cannot tell its own camera from an app opened after it, so the exemption expires. */
 export const SYSTEM_UI_TIMEOUT_MS = 120_000;
@@ -50,7 +50,7 @@ export function createLockStore(biometrics: BiometricService, platform: Platform
         }
         return result;
       } catch (error) {
-        reportError(error);
+        logError(error);
         return 'failed';
       } finally {
         pendingAuthentication = null;

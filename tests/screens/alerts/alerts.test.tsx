@@ -2,8 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createAlert, createPushMessage } from '../../support/alerts/fixtures';
 import {
   createPhone,
+  findTab,
   launchApp,
   press,
+  pressTab,
   restartApp,
   setAppState,
   setSystemTime,
@@ -39,10 +41,6 @@ async function disconnectPhone(phone) {
   await act(async () => phone.network.setOnline(false));
 }
 
-function findAlertsTab(name) {
-  return screen.findByRole('tab', { name });
-}
-
 beforeEach(() => setSystemTime('2027-01-11T09:40:00+01:00'));
 
 describe('the list', () => {
@@ -68,7 +66,7 @@ describe('the list', () => {
   it('filters by category', async () => {
     await launchWithAlerts([ROAD_ALERT, SNOW_ALERT], 'alerts');
 
-    await press('Route', 'tab');
+    await pressTab('Route');
 
     expect(screen.getByText('Route fermée')).toBeOnTheScreen();
     expect(screen.queryByText('Neige en Vercors')).not.toBeOnTheScreen();
@@ -113,10 +111,10 @@ describe('the list', () => {
   it('syncs each time the tab is opened', async () => {
     const phone = await launchWithAlerts([], 'alerts');
     await screen.findByText('Aucune alerte en cours');
-    await press('Accueil', 'tab');
+    await pressTab('Accueil');
     phone.api.routes['GET /alerts'] = [ROAD_ALERT];
 
-    await press('Alertes', 'tab');
+    await pressTab('Alertes');
 
     expect(await screen.findByText('Route fermée')).toBeOnTheScreen();
   });
@@ -149,14 +147,14 @@ describe('unread marks', () => {
     const phone = await launchWithAlerts([SNOW_ALERT, ROAD_ALERT], 'alerts');
     await press(/^Non lue, Alerte orange/);
     await press('Retour');
-    await findAlertsTab('Alertes, 1 non lue');
+    await findTab('Alertes, 1 non lue');
     return phone;
   }
 
   it('counts unread alerts on the tile and the tab', async () => {
     await launchWithAlerts([SNOW_ALERT, ROAD_ALERT]);
 
-    expect(await findAlertsTab('Alertes, 2 non lues')).toBeOnTheScreen();
+    expect(await findTab('Alertes, 2 non lues')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Alertes, 2 non lues' })).toBeOnTheScreen();
   });
 
@@ -167,7 +165,7 @@ describe('unread marks', () => {
     await restartApp(phone, 'alerts');
 
     await screen.findByText('Neige en Chartreuse');
-    expect(await findAlertsTab('Alertes, 1 non lue')).toBeOnTheScreen();
+    expect(await findTab('Alertes, 1 non lue')).toBeOnTheScreen();
   });
 
   it('makes an alert unread again on escalation', async () => {
@@ -316,7 +314,7 @@ describe('without a network', () => {
     await launchApp(phone, 'alerts');
 
     await press(/^Les bons réflexes/);
-    await press(category, 'tab');
+    await pressTab(category);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });

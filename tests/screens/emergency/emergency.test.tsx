@@ -1,4 +1,6 @@
+import { MINUTE_MS } from '@parvis/contract/time';
 import { screen } from '@testing-library/react-native';
+import { emergencyStrings } from '../../../src/constants/i18n/emergency';
 import {
   createPhone,
   launchApp,
@@ -57,6 +59,13 @@ describe('national numbers', () => {
     expect(phone.links.openUrl).not.toHaveBeenCalled();
   });
 
+  it('are hidden from TalkBack under the confirmation', async () => {
+    await launchEmergency();
+    await press(/^15,/);
+    const screens = screen.getByTestId('screens', { includeHiddenElements: true });
+    expect(screens).toHaveProp('importantForAccessibility', 'no-hide-descendants');
+  });
+
   it('can be copied on a device that cannot call', async () => {
     const phone = await launchEmergency();
     phone.links.openUrl.mockRejectedValue(new Error('No app accepts tel:'));
@@ -76,6 +85,20 @@ describe('114', () => {
     expect(decodeURIComponent(phone.links.openUrl.mock.calls[0][0])).toBe(
       'sms:114&body=Emergency. My GPS position: 45.18890, 5.72450 (+/- 12 m). ',
     );
+  });
+
+  it('locates again if the position is several minutes old', async () => {
+    const getPosition = jest.fn(async () => ({ lat: 45.1, lng: 5.7, accuracyMeters: 10 }));
+    const phone = await launchEmergency({ getPosition });
+    await screen.findByText('Your position');
+    getPosition.mockResolvedValue({ lat: 45.5, lng: 4.9, accuracyMeters: 10 });
+    setSystemTime(Date.now() + 5 * MINUTE_MS);
+
+    await press(/^114,/);
+    await screen.findByText(emergencyStrings.en.call.smsOnlyWithPosition);
+    await press('Text 114');
+
+    expect(decodeURIComponent(phone.links.openUrl.mock.calls[0][0])).toContain('45.50000, 4.90000');
   });
 
   it('opens an empty SMS while the position is unknown', async () => {

@@ -1,5 +1,7 @@
 import { findFormDefinition } from '@parvis/content/forms/catalogue';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView } from 'react-native';
+import { formStrings } from '../../../src/constants/i18n/forms';
 import { listStepIds } from '../../../src/domain/forms/drafts';
 import { launchApp, press, restartApp, typeText } from '../../support/app';
 import { readPdfText } from '../../support/forms/pdf';
@@ -98,6 +100,17 @@ describe('a step', () => {
     expect(await screen.findByLabelText(VIN_LABEL)).toHaveDisplayValue('VF1RFB00X57123456');
   });
 
+  test('scrolls to the focused field when the keyboard opens', async () => {
+    const input = await screen.findByLabelText(VIN_LABEL);
+    fireEvent(input, 'layout', { nativeEvent: { layout: { y: 408 } } });
+    fireEvent(input, 'focus');
+
+    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: {} }));
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 400, animated: true });
+    await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  });
+
   test('re-renders no other field on a keystroke', async () => {
     await typeText(PLATE_LABEL, 'a');
     await screen.findByText('Draft saved');
@@ -139,6 +152,13 @@ describe('drafts', () => {
       await restartApp(phone, DRAFT_PATH);
       expect(await screen.findByText(`Step ${stepNumber} of ${stepCount}`)).toBeOnTheScreen();
     }
+  });
+
+  test('a finished draft is still finished after Back', async () => {
+    await openDraft();
+    await press('Back');
+    await restartApp(phone, PROCEDURE_PATH);
+    expect(await screen.findByText(formStrings.en.draft.ready)).toBeOnTheScreen();
   });
 
   test('a draft whose step and field left the definition opens on the first step', async () => {

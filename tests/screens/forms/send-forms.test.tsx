@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
+import { formsEmailStrings } from '../../../src/constants/i18n/forms-email';
 import { saveChecklist } from '../../../src/storage/procedures/checklists';
 import { readSettings } from '../../../src/storage/settings';
 import {
@@ -165,6 +166,16 @@ describe('the address', () => {
     await submitEmail();
     await screen.findByText(SUCCESS_TOAST);
     expect(await readRememberedEmail(phone)).toBe(EMAIL);
+  });
+
+  it('is not stored if the server refuses it', async () => {
+    const phone = await openSheet({
+      handlers: [refuseWith(400, { code: 'invalid_email', field: 'email' })],
+    });
+    await press('Remember my address', 'checkbox');
+    await submitEmail();
+    await screen.findByText(formsEmailStrings.en.emailErrors.refused);
+    expect(await readRememberedEmail(phone)).toBeNull();
   });
 
   it('is filled in when remembered', async () => {

@@ -5,6 +5,7 @@ import {
   accessDatabase,
   launchApp,
   press,
+  pressTab,
   restartApp,
   setAppState,
   setSystemTime,
@@ -55,7 +56,7 @@ describe('content', () => {
 
   it('switches to the department’s news', async () => {
     await openCampaigns();
-    await press('Isère', 'tab');
+    await pressTab('Isère');
     expect(await findArticle('Vercors')).toBeOnTheScreen();
   });
 

@@ -4,8 +4,10 @@ import { listCachedQueries } from '../../../src/storage/query-cache';
 import {
   accessDatabase,
   createPhone,
+  findTab,
   launchApp,
   press,
+  pressTab,
   restartApp,
   setAppState,
   setSystemTime,
@@ -47,7 +49,7 @@ const launchDetail = (fields?) => launchWithOffices('offices/prefecture', [build
 
 async function launchProcedure(procedureId, offices?, permission?) {
   await launchWithOffices(`procedures/${procedureId}`, offices, permission);
-  await press('Where to go', 'tab');
+  await pressTab('Where to go');
 }
 
 /** FlashList recycles its cells, so their order on screen is their `top`, not the tree's. */
@@ -87,7 +89,7 @@ describe('the list', () => {
 
   it('filters by service', async () => {
     await launchWithOffices('offices');
-    await press('Help points', 'tab');
+    await pressTab('Help points');
     expect(screen.queryByText('Préfecture de l’Isère')).toBeNull();
   });
 
@@ -220,7 +222,7 @@ describe('a procedure', () => {
   it('leads to all the offices of its service', async () => {
     await launchProcedure('passport-adult-renewal');
     await press('See all 4 offices');
-    expect(await screen.findByRole('tab', { name: 'Identity' })).toBeSelected();
+    expect(await findTab('Identity')).toBeSelected();
   });
 
   it('says that it is online only, above the help points', async () => {

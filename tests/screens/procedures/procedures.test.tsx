@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createPhone, launchApp, press, restartApp, typeText } from '../../support/app';
+import { createPhone, launchApp, press, pressTab, restartApp, typeText } from '../../support/app';
 import { getProcedure } from '../../support/procedures';
 
 const RENEWAL_PATH = 'procedures/passport-adult-renewal';
@@ -31,7 +31,7 @@ describe('the list', () => {
 
   it('filters by category', async () => {
     await launchApp(await createPhone(), 'procedures');
-    await press('Armes', 'tab');
+    await pressTab('Armes');
     expect(await screen.findByText('Passer le permis de chasser')).toBeOnTheScreen();
     expect(screen.queryByText('Renouveler un passeport')).toBeNull();
   });
@@ -154,7 +154,7 @@ describe('the detail', () => {
 
   it('opens the appointment page', async () => {
     const phone = await openRenewal();
-    await press('Où aller', 'tab');
+    await pressTab('Où aller');
     await press('Trouver un rendez-vous en mairie', 'link');
     expect(phone.links.openWebPage).toHaveBeenCalledWith(
       'https://rendezvouspasseport.ants.gouv.fr/',

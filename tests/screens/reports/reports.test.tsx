@@ -2,7 +2,7 @@ import { HOUR_MS } from '@parvis/contract/time';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renameSync } from 'node:fs';
 import path from 'node:path';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { SAMPLE_POSITION } from '../../../dev/stand-ins/device/location';
 import { enqueueReport, markSent } from '../../../src/storage/reports/reports';
 import {
@@ -102,6 +102,15 @@ describe('form', () => {
     expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
   });
 
+  it('closes the keyboard, which would cover the failure of a save', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await openForm();
+    dismissKeyboard.mockClear();
+    phone.documentFiles.write = () => Promise.reject(new Error('No space left on device'));
+    await takePhoto(phone);
+    await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
+  });
+
   it('announces the spent quota on opening, and disables sending', async () => {
     setSystemTime('2027-01-11T09:30:00Z');
     const instant = '2027-01-11T09:00:00.000Z';
@@ -136,6 +145,22 @@ describe('location', () => {
   it('sends the pin as moved on the map', async () => {
     fireEvent(await openFormWithPin(), 'pinChange', MOVED_PIN);
     expect(await submitForm()).toMatchObject(MOVED_PIN);
+  });
+
+  describe('with an approximate position', () => {
+    beforeEach(() => {
+      phone.location.getPosition = async () => ({ ...SAMPLE_POSITION, accuracyMeters: 3000 });
+    });
+
+    it('asks for the exact spot', async () => {
+      await openFormWithPin();
+      expect(screen.getByText('Approximate location')).toBeOnTheScreen();
+    });
+
+    it('stops asking once the pin is moved', async () => {
+      fireEvent(await openFormWithPin(), 'pinChange', MOVED_PIN);
+      expect(screen.queryByText('Approximate location')).toBeNull();
+    });
   });
 
   it('returns the pin to the GPS position on request', async () => {
@@ -383,6 +408,14 @@ describe('follow-up', () => {
   it('labels an open report overdue after its deadline', async () => {
     await openSentReport(25, { status: 'received' });
     expect(await screen.findByText('Overdue')).toBeOnTheScreen();
+  });
+
+  it('deletes an overdue report, which may never be closed', async () => {
+    await openSentReport(25, { status: 'received' });
+    await press('Delete report');
+    await press('Delete');
+    await restartApp(phone, 'reports');
+    expect(await screen.findByText('No reports')).toBeOnTheScreen();
   });
 
   it('syncs on return to the foreground', async () => {

@@ -4,6 +4,7 @@ import { App } from '../../../src/App';
 import {
   accessDatabase,
   createPhone,
+  findTab,
   launchApp,
   press,
   restartApp,
@@ -48,7 +49,7 @@ describe('onboarding', () => {
     await press('Isère');
     await press('Plus tard');
     await press('Autoriser la localisation');
-    await screen.findByRole('tab', { name: 'Accueil' });
+    await findTab('Accueil');
     expect([
       await phone.notifications.getPermission(),
       await phone.location.getPermission(),
@@ -152,6 +153,6 @@ it('offers a retry when the database cannot be opened', async () => {
   jest.spyOn(phone.sqlDriver, 'open').mockRejectedValueOnce(new Error('Disk I/O error'));
   render(<App services={phone} />);
   await press('Réessayer');
-  expect(await screen.findByRole('tab', { name: 'Accueil' })).toBeOnTheScreen();
+  expect(await findTab('Accueil')).toBeOnTheScreen();
   consoleError.mockRestore();
 });

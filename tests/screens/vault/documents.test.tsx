@@ -5,6 +5,7 @@ import {
   createPhone,
   launchApp,
   press,
+  pressTab,
   restartApp,
   setAppState,
   setSystemTime,
@@ -183,7 +184,7 @@ describe('the editor', () => {
 describe('a document', () => {
   it('opens either side in the viewer', async () => {
     await openDocument({ back: createPhoto('back') });
-    await press('Back side', 'tab');
+    await pressTab('Back side');
     await screen.findByRole('button', { name: 'Enlarge, Back side', disabled: false });
 
     await press('Enlarge, Back side');
@@ -221,12 +222,26 @@ describe('a document', () => {
     expect(await screen.findByText('Document not found')).toBeOnTheScreen();
   });
 
-  it('retains a shared file until the next launch', async () => {
+  async function shareDocument() {
     await openDocument({ front: await createJpegPhoto('navy') });
     await press('Share');
     await press('Send by e-mail or SMS');
     await waitFor(() => expect(phone.sharing.shareFile).toHaveBeenCalled());
-    const filePath = fileURLToPath(phone.sharing.shareFile.mock.lastCall[0]);
+    return fileURLToPath(phone.sharing.shareFile.mock.lastCall[0]);
+  }
+
+  it('removes a shared file with its document', async () => {
+    const filePath = await shareDocument();
+    await press('Back');
+
+    await press('Delete document');
+    await press('Delete');
+
+    await waitFor(() => expect(existsSync(filePath)).toBe(false));
+  });
+
+  it('retains a shared file until the next launch', async () => {
+    const filePath = await shareDocument();
     expect(existsSync(filePath)).toBe(true);
 
     await restartApp(phone);

@@ -3,6 +3,7 @@ import {
   createPhone,
   launchApp,
   press,
+  pressTab,
   restartApp,
   setAppState,
   typeText,
@@ -161,7 +162,7 @@ describe('with the lock off', () => {
     await launchApp(phone, 'vault');
     await waitFor(() => expect(phone.screenPrivacy.isProtected()).toBe(true));
 
-    await press('Home', 'tab');
+    await pressTab('Home');
 
     expect(phone.screenPrivacy.isProtected()).toBe(false);
   });

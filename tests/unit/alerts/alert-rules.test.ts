@@ -8,7 +8,7 @@ import {
   isAlertUnread,
   selectBannerAlerts,
 } from '../../../src/domain/alerts/alert-list';
-import { formatAlertPeriod } from '../../../src/domain/alerts/alert-text';
+import { formatAlertPeriod } from '../../../src/utils/format-alert';
 import { createAlert } from '../../support/alerts/fixtures';
 
 const NOW = new Date('2027-01-11T09:00:00Z');

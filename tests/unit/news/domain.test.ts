@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import {
   applyFrenchSpacing,
-  getSourceDomain,
   listIncomingArticles,
   mergePages,
   searchArticles,
 } from '../../../src/domain/news/articles';
 import { createNewsRows, groupRowsByPeriod } from '../../../src/domain/news/rows';
 import { getArticleTopic } from '../../../src/domain/news/topic';
+import { formatHostName } from '../../../src/utils/app-urls';
 import { createArticle, createArticles } from '../../support/news/articles';
 
 const NOW = new Date('2027-01-11T10:00:00');
@@ -71,7 +71,7 @@ it('binds French punctuation to its word', () => {
 });
 
 it('gives the source’s domain without www', () => {
-  expect(getSourceDomain(createArticle(1))).toBe('ministry.example');
+  expect(formatHostName(createArticle(1).url)).toBe('ministry.example');
 });
 
 it.each([

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { parseHours } from '../../../functions/src/offices/hours';
-import { addDays, getLocalTime, parseFormattedTime } from '../../../src/domain/offices/local-time';
+import { addDays } from '../../../src/domain/calendar-date';
+import { getLocalTime, parseFormattedTime } from '../../../src/domain/offices/local-time';
 import { getOpeningStatus, getWeekSchedule } from '../../../src/domain/offices/opening-status';
 import { getWaitingTime } from '../../../src/domain/offices/waiting-time';
 import { formatOpeningStatus } from '../../../src/utils/format-office';

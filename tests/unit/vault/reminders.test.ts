@@ -1,4 +1,4 @@
-import { addDays } from '../../../src/domain/vault/calendar-date';
+import { addDays } from '../../../src/domain/calendar-date';
 import { MAX_SCHEDULED_REMINDERS, reconcileReminders } from '../../../src/services/vault/reminders';
 import { saveDocument } from '../../../src/services/vault/write-documents';
 import { listRecords } from '../../../src/storage/vault/records';

@@ -7,7 +7,7 @@ import {
   countDaysUntil,
   createLocalDate,
   getCalendarDate,
-} from '../../../src/domain/vault/calendar-date';
+} from '../../../src/domain/calendar-date';
 import { createFormValues, documentFormSchema } from '../../../src/domain/vault/document-form';
 import {
   findChecklistMatch,

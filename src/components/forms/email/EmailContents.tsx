@@ -1,3 +1,4 @@
+import { formatFormReference } from '@parvis/contract/forms/definition';
 import type { ResolvedProcedure } from '@parvis/contract/procedures/resolve';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -20,13 +21,13 @@ export function EmailContents({ resolved }: { resolved: ResolvedProcedure }): Re
         title={strings.checklist}
         subtitle={isTailored ? strings.tailoredChecklist : strings.commonChecklist}
       />
-      {resolved.forms.map(({ code, version, title }) => (
+      {resolved.forms.map((form) => (
         <ListRow
-          key={code}
+          key={form.code}
           icon="picture-as-pdf"
           tone="red"
-          title={title}
-          subtitle={`Cerfa ${code}*${version}`}
+          title={form.title}
+          subtitle={`Cerfa ${formatFormReference(form)}`}
           style={styles.separator}
         />
       ))}

@@ -29,7 +29,7 @@ export function PinField({ pin, onChange, locatesOnMount }: PinFieldProps): Reac
   const { location } = useStrings(reportFormStrings);
   const { openSettings } = useStrings(commonStrings);
   const permission = usePermission('location');
-  const { status, position, locate } = usePosition();
+  const { status, position, requestPosition } = usePosition();
   // Only a requested fix moves the pin: the resident may have walked on, or placed it by hand.
   const isFixRequestedRef = useRef(locatesOnMount);
   // Applies a requested fix even if it equals the previous one.
@@ -42,7 +42,7 @@ export function PinField({ pin, onChange, locatesOnMount }: PinFieldProps): Reac
 
   function requestFix(): void {
     isFixRequestedRef.current = true;
-    locate();
+    requestPosition();
     setRequestCount(requestCount + 1);
   }
 

@@ -47,7 +47,10 @@ export function ReportForm(props: ReportFormProps): ReactElement {
   const { title, draftKey, initialDraft, onSubmitted, onDiscarded } = props;
   const strings = useStrings(reportFormStrings);
   const quota = useReportQuota();
-  const { form, pickPhoto, attachPhoto, submit, discard } = useReportForm(draftKey, initialDraft);
+  const { form, pickPhoto, attachPhoto, submitReport, discardForm } = useReportForm(
+    draftKey,
+    initialDraft,
+  );
   const { control } = form;
   const { isSubmitting, isSubmitted } = useFormState({ control });
   const [lat, lng, photoPath, isPickerOpen] = useWatch({
@@ -68,7 +71,7 @@ export function ReportForm(props: ReportFormProps): ReactElement {
   }
 
   async function handleValid(content: ReportContent): Promise<void> {
-    if (!(await submit(content))) return;
+    if (!(await submitReport(content))) return;
     showToast(strings.saved);
     onSubmitted();
   }
@@ -79,7 +82,7 @@ export function ReportForm(props: ReportFormProps): ReactElement {
   }
 
   async function handleDiscard(): Promise<void> {
-    if (!(await discard())) return;
+    if (!(await discardForm())) return;
     showToast(strings.draft.discarded);
     onDiscarded();
   }

@@ -2,7 +2,7 @@ import { Suspense, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { vaultEditorStrings } from '../../../constants/i18n/vault-editor';
 import { radii, sizes, spacing } from '../../../constants/theme';
-import { getCalendarDate } from '../../../domain/vault/calendar-date';
+import { getCalendarDate } from '../../../domain/calendar-date';
 import { useServices } from '../../../hooks/use-session';
 import { useLanguage, useStrings } from '../../../hooks/use-strings';
 import { createStylesHook, useTheme } from '../../../hooks/use-theme';

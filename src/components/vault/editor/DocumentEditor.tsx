@@ -24,7 +24,7 @@ export function DocumentEditor({ source }: { source: EditorSource }): ReactEleme
   const { form, discardRequest } = editor;
 
   function submitForm(): void {
-    void form.handleSubmit(editor.save, (errors) => {
+    void form.handleSubmit(editor.saveDocument, (errors) => {
       // The form focuses an invalid text input by itself; these two fields are at the top.
       if (errors.type || errors.front) scrollRef.current?.scrollTo({ y: 0 });
     })();

@@ -6,6 +6,7 @@ import { useStrings } from '../../../hooks/use-strings';
 import type { DocumentEditorState } from '../../../hooks/vault/use-document-editor';
 import { useImageUri } from '../../../hooks/vault/use-documents';
 import { createImageInput } from '../../../services/vault/drafts';
+import { createJpegDataUri } from '../../../utils/bytes';
 import { PhotoField } from '../../photos/PhotoField';
 import { Button } from '../../ui/Button';
 
@@ -52,6 +53,6 @@ export function SideField({ editor, record, side }: SideFieldProps): ReactElemen
   if (record && storedImage) {
     return <StoredPhotoField {...fieldProps} keyId={record.keyId} image={storedImage} />;
   }
-  const uri = value?.kind === 'new' ? `data:image/jpeg;base64,${value.base64}` : null;
+  const uri = value?.kind === 'new' ? createJpegDataUri(value.base64) : null;
   return <PhotoField {...fieldProps} uri={uri} />;
 }

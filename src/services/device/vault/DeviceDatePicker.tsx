@@ -2,7 +2,7 @@ import type { Language } from '@parvis/contract/primitives';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { createLocalDate, getCalendarDate } from '../../../domain/vault/calendar-date';
+import { createLocalDate, getCalendarDate } from '../../../domain/calendar-date';
 
 export interface DatePickerProps {
   /** `YYYY-MM-DD`, as is the argument of `onChange`. */

@@ -1,6 +1,6 @@
 import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
-import { reportError } from '../../../utils/report-error';
+import { logError } from '../../../utils/log-error';
 
 export interface ScreenPrivacyService {
   /** Hides the app's content in the app switcher until the returned function is called. */
@@ -27,10 +27,10 @@ export function createDeviceScreenPrivacy(): ScreenPrivacyService {
   return {
     protectScreen() {
       referenceCount += 1;
-      if (referenceCount === 1) enableProtection().catch(reportError);
+      if (referenceCount === 1) enableProtection().catch(logError);
       return () => {
         referenceCount -= 1;
-        if (referenceCount === 0) disableProtection().catch(reportError);
+        if (referenceCount === 0) disableProtection().catch(logError);
       };
     },
   };

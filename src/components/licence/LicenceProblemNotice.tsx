@@ -1,12 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ToneName } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import type { SignInProblem } from '../../services/licence/licence-problem';
-import type { IconName } from '../ui/Icon';
+import type { Appearance } from '../ui/IconSquare';
 import { Notice } from '../ui/Notice';
 
-const APPEARANCES: Record<SignInProblem, { icon: IconName; tone: ToneName }> = {
+const APPEARANCES: Record<SignInProblem, Appearance> = {
   cancelled: { icon: 'info', tone: 'blue' },
   offline: { icon: 'wifi-off', tone: 'grey' },
   timeout: { icon: 'hourglass-empty', tone: 'orange' },
@@ -15,13 +14,18 @@ const APPEARANCES: Record<SignInProblem, { icon: IconName; tone: ToneName }> = {
   failed: { icon: 'cloud-off', tone: 'red' },
 };
 
-interface ProblemNoticeProps extends Pick<ComponentProps<typeof Notice>, 'action'> {
+interface LicenceProblemNoticeProps extends Pick<ComponentProps<typeof Notice>, 'action'> {
   problem: SignInProblem;
   title: string;
   text: string;
 }
 
-export function ProblemNotice({ problem, title, text, action }: ProblemNoticeProps): ReactElement {
+export function LicenceProblemNotice({
+  problem,
+  title,
+  text,
+  action,
+}: LicenceProblemNoticeProps): ReactElement {
   useAnnouncement(`${title}. ${text}`);
   return (
     <View role="alert">

@@ -2,15 +2,15 @@ import { getAlertPhase } from '@parvis/contract/alerts/rules';
 import type { Alert } from '@parvis/contract/alerts/schema';
 import type { Language } from '@parvis/contract/primitives';
 import moment from 'moment';
-import { alertStrings } from '../../constants/i18n/alerts';
+import { alertStrings } from '../constants/i18n/alerts';
 import {
   formatDayMonth,
   formatLongDate,
   formatRelativeDateTime,
   formatRelativeDay,
   formatTime,
-} from '../../utils/format-date';
-import { isAlertCancelled } from './alert-list';
+} from './format-date';
+import { isAlertCancelled } from '../domain/alerts/alert-list';
 
 function formatEnd(endsAt: string, now: Date, language: Language): string {
   const { period } = alertStrings[language];

@@ -11,13 +11,17 @@ import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { VaultMatchChip } from '../vault/VaultMatchChip';
 
-interface DocumentRowProps {
+interface RequiredDocumentRowProps {
   document: RequiredDocument;
   isDone: boolean;
   onToggle: () => void;
 }
 
-export function DocumentRow({ document, isDone, onToggle }: DocumentRowProps): ReactElement {
+export function RequiredDocumentRow({
+  document,
+  isDone,
+  onToggle,
+}: RequiredDocumentRowProps): ReactElement {
   const { colors, tones } = useTheme();
   const { obtainOnline } = useStrings(procedureStrings);
   const { openWebPage } = useLinks();

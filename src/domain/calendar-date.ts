@@ -34,3 +34,8 @@ export function addMonths(date: string, monthCount: number): string {
 export function countDaysUntil(date: string, now: Date): number {
   return (Date.parse(date) - Date.parse(getCalendarDate(now))) / DAY_MS;
 }
+
+/** 1 for Monday to 7 for Sunday. */
+export function getIsoWeekday(date: string): number {
+  return new Date(date).getUTCDay() || 7;
+}

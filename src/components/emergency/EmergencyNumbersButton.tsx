@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { alertStrings } from '../../constants/i18n/alerts';
+import { commonStrings } from '../../constants/i18n/common';
 import { useStrings } from '../../hooks/use-strings';
 import { Button } from '../ui/Button';
 
 export function EmergencyNumbersButton(): ReactElement {
   const navigation = useNavigation();
-  const { detail } = useStrings(alertStrings);
+  const { emergencyNumbers } = useStrings(commonStrings);
   return (
     <Button
       variant="tinted"
       tone="red"
       icon="call"
-      label={detail.emergencyNumbers}
+      label={emergencyNumbers}
       onPress={() => navigation.navigate('Emergency')}
     />
   );

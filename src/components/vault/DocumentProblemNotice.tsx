@@ -7,12 +7,15 @@ import { useStrings } from '../../hooks/use-strings';
 import { UnreadableImageError } from '../../services/vault/read-documents';
 import { Notice } from '../ui/Notice';
 
-interface ProblemNoticeProps {
+interface DocumentProblemNoticeProps {
   documentId: string;
   problem: DocumentProblem;
 }
 
-export function ProblemNotice({ documentId, problem }: ProblemNoticeProps): ReactElement {
+export function DocumentProblemNotice({
+  documentId,
+  problem,
+}: DocumentProblemNoticeProps): ReactElement {
   const navigation = useNavigation();
   const { problems, repair } = useStrings(vaultStrings);
   return (
@@ -40,7 +43,7 @@ export function ImageErrorNotice({
   const { imageFailed } = useStrings(vaultStrings);
   const { retry } = useStrings(commonStrings);
   return error instanceof UnreadableImageError ? (
-    <ProblemNotice documentId={documentId} problem={error.problem} />
+    <DocumentProblemNotice documentId={documentId} problem={error.problem} />
   ) : (
     <Notice
       icon="error"

@@ -1,0 +1,6 @@
+export class SessionClosedError extends Error {
+  constructor() {
+    super('The session is closed');
+    this.name = 'SessionClosedError';
+  }
+}
