@@ -1,4 +1,4 @@
-import type { Question } from '@parvis/contract/procedures/schema';
+import type { Condition, Question } from '@parvis/contract/procedures/schema';
 
 export const housingQuestion: Question = {
   id: 'housing',
@@ -8,6 +8,8 @@ export const housingQuestion: Question = {
     { id: 'hosted', label: 'Chez un proche qui m’héberge', summary: 'Chez un proche' },
   ],
 };
+
+export const isHosted: Condition = { housing: ['hosted'] };
 
 /** A question whose option ids are `yes` and `no`. */
 export function createYesNoQuestion(

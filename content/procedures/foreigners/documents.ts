@@ -1,4 +1,6 @@
 import type { RequiredDocument } from '@parvis/contract/procedures/schema';
+import { isHosted } from '../shared';
+import { HOSTING_STATEMENT_URL } from '../shared-links';
 
 const PHOTOGRAPHERS_URL =
   'https://passeport.ants.gouv.fr/services/geolocaliser-les-photographes-habilites';
@@ -50,8 +52,8 @@ export const hostCertificate: RequiredDocument = {
   id: 'host-certificate',
   label: 'Attestation d’hébergement',
   detail: 'Datée et signée par la personne qui vous héberge.',
-  url: 'https://www.service-public.gouv.fr/simulateur/calcul/AttestationHebergement',
-  when: [{ housing: ['hosted'] }],
+  url: HOSTING_STATEMENT_URL,
+  when: [isHosted],
 };
 
 /** The proof of address for each answer to `permitHousingQuestion`. */
@@ -69,14 +71,14 @@ export function createAddressDocuments(maxAgeMonths: number): RequiredDocument[]
       id: 'host-identity',
       label: 'Pièce d’identité de l’hébergeant',
       detail: 'Copie de sa carte d’identité ou de sa carte de séjour.',
-      when: [{ housing: ['hosted'] }],
+      when: [isHosted],
     },
     {
       id: 'host-address-proof',
       label: 'Justificatif de domicile de l’hébergeant',
       detail:
         'Si l’adresse de sa carte n’est plus la bonne : bail, acte de propriété, taxe d’habitation ou facture (électricité, gaz, eau, internet, téléphone fixe).',
-      when: [{ housing: ['hosted'] }],
+      when: [isHosted],
     },
     { id: 'hotel-certificate', label: 'Attestation de l’hôtelier', when: [{ housing: ['hotel'] }] },
     {

@@ -6,6 +6,7 @@ import type {
   RequiredDocument,
   Step,
 } from '@parvis/contract/procedures/schema';
+import { onlineComplaintLink } from '../shared-links';
 import { createAddressDocuments, digitalPhoto, passport, taxStamp } from './documents';
 import { duplicateFeeQuestions, duplicateFees, FREE_DUPLICATE } from './duplicate-fees';
 import { anefOption } from './links';
@@ -157,15 +158,7 @@ export const stolenPermit: Procedure = {
   ],
   notices: [cancellationNotice],
   forms: [],
-  onlineOptions: [
-    anefOption,
-    {
-      kind: 'teleprocedure',
-      label: 'Porter plainte en ligne',
-      url: 'https://www.masecurite.interieur.gouv.fr/fr/demarches-en-ligne/plainte-en-ligne',
-      unless: [ABROAD],
-    },
-  ],
+  onlineOptions: [anefOption, { ...onlineComplaintLink, unless: [ABROAD] }],
   officeServices: ['police', 'digital_help'],
   omittedCases: OMITTED_CASES,
   source: {

@@ -1,8 +1,9 @@
 import type { Procedure } from '@parvis/contract/procedures/schema';
-import { createYesNoQuestion, housingQuestion } from '../shared';
+import { createYesNoQuestion, housingQuestion, isHosted } from '../shared';
 import { createCivicExamCertificate, currentPermit, hostCertificate, taxStamp } from './documents';
 import { ANEF_URL } from './links';
 import { incomeDocuments, incomeQuestion } from './naturalisation-income';
+import { civicExamStep } from './steps';
 
 const SIMULATOR_URL = 'https://www.service-public.gouv.fr/simulateur/calcul/Naturalisation';
 const SIMULATOR_DETAIL = 'Le simulateur officiel en donne la liste pour votre cas.';
@@ -112,14 +113,14 @@ export const naturalisation: Procedure = {
       label: 'Justificatifs de domicile',
       detail:
         'Locataire : bail, 3 dernières quittances et dernière facture de téléphone ou d’électricité. Propriétaire : attestation de propriété du notaire.',
-      unless: [{ housing: ['hosted'] }],
+      unless: [isHosted],
     },
     hostCertificate,
     {
       id: 'host-identity',
       label: 'Pièce d’identité de l’hébergeant',
       detail: 'Carte d’identité, passeport…',
-      when: [{ housing: ['hosted'] }],
+      when: [isHosted],
     },
     ...incomeDocuments,
     {
@@ -166,11 +167,7 @@ export const naturalisation: Procedure = {
     { ...taxStamp, label: 'Timbre fiscal de 255 €', detail: 'À joindre à la demande.' },
   ],
   steps: [
-    {
-      title: 'Passez l’examen civique',
-      detail:
-        'Dans un centre agréé : 40 questions en 45 minutes, et 32 bonnes réponses pour réussir.',
-    },
+    civicExamStep,
     {
       title: 'Déposez la demande en ligne',
       detail:

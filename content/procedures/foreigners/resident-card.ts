@@ -24,7 +24,7 @@ import {
   SPOUSE,
   SUBSIDIARY_PROTECTION,
 } from './resident-card-documents';
-import { collectionStep, onlineSubmissionStep, scanStep } from './steps';
+import { civicExamStep, collectionStep, onlineSubmissionStep, scanStep } from './steps';
 
 const PROTECTION_GROUNDS = [REFUGEE, REFUGEE_FAMILY, SUBSIDIARY_PROTECTION];
 
@@ -120,13 +120,7 @@ export const residentCard: Procedure = {
   ],
   requiredDocs: residentCardDocuments,
   steps: [
-    {
-      title: 'Passez l’examen civique',
-      detail:
-        'Dans un centre agréé : 40 questions en 45 minutes, et 32 bonnes réponses pour réussir.',
-      when: INTEGRATION_GROUNDS,
-      unless: [{ over65: ['yes'] }],
-    },
+    { ...civicExamStep, when: INTEGRATION_GROUNDS, unless: [{ over65: ['yes'] }] },
     scanStep,
     onlineSubmissionStep,
     collectionStep,

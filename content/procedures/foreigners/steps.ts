@@ -1,5 +1,10 @@
 import type { Step } from '@parvis/contract/procedures/schema';
 
+export const civicExamStep: Step = {
+  title: 'Passez l’examen civique',
+  detail: 'Dans un centre agréé : 40 questions en 45 minutes, et 32 bonnes réponses pour réussir.',
+};
+
 export const scanStep: Step = {
   title: 'Numérisez vos pièces',
   detail: 'Vérifiez que chaque fichier est bien lisible.',

@@ -1,11 +1,10 @@
 import type { Condition, RequiredDocument } from '@parvis/contract/procedures/schema';
+import { isHosted } from '../shared';
 import { isPassportRenewal } from './application';
 import type { Application } from './application';
 import { listTaxStamps } from './fees';
 import { getPreApplicationUrl, lossDeclarationForm } from './links';
 import { listIdentityProofs } from './proofs';
-
-const HOSTED: Condition = { housing: ['hosted'] };
 
 const photo: RequiredDocument = {
   id: 'photo',
@@ -37,7 +36,7 @@ const addressProof: RequiredDocument = {
   label: 'Justificatif de domicile',
   detail:
     'De moins d’un an, à vos nom et prénom : facture d’énergie, d’eau ou de téléphone, assurance habitation. Pas d’avis d’imposition',
-  unless: [HOSTED],
+  unless: [isHosted],
 };
 
 const hostDocuments: RequiredDocument[] = [
@@ -46,19 +45,19 @@ const hostDocuments: RequiredDocument[] = [
     label: 'Attestation d’hébergement',
     detail:
       'L’original, daté et signé par l’hébergeant. Il certifie une résidence stable ou de plus de 3 mois',
-    when: [HOSTED],
+    when: [isHosted],
   },
   {
     id: 'host-identity',
     label: 'Pièce d’identité de l’hébergeant',
     detail: 'Une photocopie',
-    when: [HOSTED],
+    when: [isHosted],
   },
   {
     id: 'host-address-proof',
     label: 'Justificatif de domicile de l’hébergeant',
     detail: 'L’original, de moins d’un an, à son nom. Pas d’avis d’imposition',
-    when: [HOSTED],
+    when: [isHosted],
   },
 ];
 
@@ -81,7 +80,7 @@ const minorDocuments: RequiredDocument[] = [
     detail: 'Carte d’identité ou passeport du parent ou du tuteur qui dépose la demande',
     vaultTypes: ['id_card', 'passport'],
   },
-  { ...addressProof, unless: [HOSTED, { custody: ['main_residence'] }] },
+  { ...addressProof, unless: [isHosted, { custody: ['main_residence'] }] },
   {
     ...addressProof,
     detail:

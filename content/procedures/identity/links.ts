@@ -1,4 +1,5 @@
 import type { OnlineOption, ProcedureForm } from '@parvis/contract/procedures/schema';
+import { onlineComplaintLink } from '../shared-links';
 import type { Application } from './application';
 import { createNoRecentDocumentCondition } from './questions';
 
@@ -27,12 +28,6 @@ export const lossDeclarationForm: ProcedureForm = {
   url: 'https://www.service-public.fr/simulateur/calcul/14011',
 };
 
-const onlineComplaint: OnlineOption = {
-  kind: 'teleprocedure',
-  label: 'Porter plainte en ligne',
-  url: 'https://www.masecurite.interieur.gouv.fr/fr/demarches-en-ligne/plainte-en-ligne',
-};
-
 export function getPreApplicationUrl({ documentType, reason }: Application): string {
   const path = PRE_APPLICATION_PATHS[documentType][reason === 'first' ? 'first' : 'replacement'];
   return `${ANTS_URL}/demarches-en-ligne/${path}`;
@@ -55,7 +50,7 @@ export function listOnlineOptions(application: Application): OnlineOption[] {
       label: 'Faire la pré-demande',
       url: getPreApplicationUrl(application),
     },
-    ...(allowsOnlineComplaint(application) ? [onlineComplaint] : []),
+    ...(allowsOnlineComplaint(application) ? [onlineComplaintLink] : []),
     {
       kind: 'teleprocedure',
       label: 'Vérifier si l’acte de naissance est exigé',

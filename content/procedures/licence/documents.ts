@@ -1,6 +1,8 @@
 import type { RequiredDocument } from '@parvis/contract/procedures/schema';
+import { isHosted } from '../shared';
+import { HOSTING_STATEMENT_URL } from '../shared-links';
 import { medicalOpinionForm } from './forms';
-import { isAbroad, isEuropean, isHosted, isNonEuropean } from './questions';
+import { isAbroad, isEuropean, isNonEuropean } from './questions';
 
 export const frenchIdentity: RequiredDocument = {
   id: 'french-identity',
@@ -43,7 +45,7 @@ export const hostDocuments: RequiredDocument[] = [
     id: 'hosting-statement',
     label: 'Attestation d’hébergement',
     detail: 'Datée, signée par vous et par la personne qui vous héberge.',
-    url: 'https://www.service-public.gouv.fr/simulateur/calcul/AttestationHebergement',
+    url: HOSTING_STATEMENT_URL,
     when: [isHosted],
   },
   { id: 'host-identity', label: 'Pièce d’identité de l’hébergeant', when: [isHosted] },

@@ -1,5 +1,6 @@
 import type { Condition, Procedure, Question } from '@parvis/contract/procedures/schema';
-import { createYesNoQuestion, housingQuestion } from '../shared';
+import { createYesNoQuestion, housingQuestion, isHosted } from '../shared';
+import { trackingLink } from '../shared-links';
 import {
   addressProof,
   defenceDayCertificate,
@@ -11,8 +12,8 @@ import {
   residenceProof,
 } from './documents';
 import { medicalOpinionForm } from './forms';
-import { examRegistrationLink, trackingLink } from './links';
-import { isEuropean, isHosted, isNonEuropean, nationalityQuestion } from './questions';
+import { examRegistrationLink } from './links';
+import { isEuropean, isNonEuropean, nationalityQuestion } from './questions';
 
 const ageQuestion: Question = {
   id: 'age',

@@ -1,5 +1,6 @@
 import type { Procedure, Question } from '@parvis/contract/procedures/schema';
 import { housingQuestion } from '../shared';
+import { SWORN_STATEMENT_URL } from '../shared-links';
 import {
   addressProof,
   hostDocuments,
@@ -63,7 +64,7 @@ export const internationalLicence: Procedure = {
       id: 'loss-statement',
       label: 'Déclaration de perte ou de vol',
       detail: 'Une déclaration sur l’honneur.',
-      url: 'https://www.service-public.gouv.fr/simulateur/calcul/AttestationHonneur',
+      url: SWORN_STATEMENT_URL,
       when: [{ request: ['missing'] }],
     },
     {

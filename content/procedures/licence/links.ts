@@ -13,9 +13,3 @@ export const exchangeLink: OnlineOption = {
   label: 'Demander l’échange',
   url: 'https://permisdeconduire.ants.gouv.fr/demarches-en-ligne/echanger-un-permis-etranger',
 };
-
-export const trackingLink: OnlineOption = {
-  kind: 'teleprocedure',
-  label: 'Suivre ma demande',
-  url: 'https://moncompte.ants.gouv.fr/connexion',
-};

@@ -1,5 +1,6 @@
 import type { Condition, Procedure, Question } from '@parvis/contract/procedures/schema';
 import { createYesNoQuestion, housingQuestion } from '../shared';
+import { trackingLink } from '../shared-links';
 import {
   addressProof,
   defenceDayCertificate,
@@ -22,7 +23,7 @@ import {
   formerResidenceProof,
   heavyCategoryOpinion,
 } from './exchange-shared';
-import { exchangeLink, trackingLink } from './links';
+import { exchangeLink } from './links';
 import { heavyCategoryQuestion, isEuropean, nationalityQuestion } from './questions';
 
 const applicantQuestion: Question = {

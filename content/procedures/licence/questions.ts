@@ -32,6 +32,5 @@ export const heavyCategoryQuestion = createYesNoQuestion(
 
 export const isEuropean: Condition = { nationality: ['european'] };
 export const isNonEuropean: Condition = { nationality: ['other'] };
-export const isHosted: Condition = { housing: ['hosted'] };
 export const isAbroad: Condition = { location: ['abroad'] };
 export const hasHeavyCategory: Condition = { heavyCategory: ['yes'] };

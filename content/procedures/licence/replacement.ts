@@ -1,5 +1,6 @@
 import type { Procedure, RequiredDocument, Step } from '@parvis/contract/procedures/schema';
 import { housingQuestion } from '../shared';
+import { trackingLink } from '../shared-links';
 import {
   addressProof,
   createTaxStamp,
@@ -11,7 +12,7 @@ import {
   stayAbroadDocuments,
 } from './documents';
 import { medicalOpinionForm } from './forms';
-import { POINTS_SERVICE_URL, trackingLink } from './links';
+import { POINTS_SERVICE_URL } from './links';
 import {
   hasHeavyCategory,
   heavyCategoryQuestion,

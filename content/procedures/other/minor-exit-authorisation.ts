@@ -1,5 +1,6 @@
 import type { Procedure, RequiredDocument } from '@parvis/contract/procedures/schema';
 
+const FORM_URL = 'https://www.service-public.gouv.fr/simulateur/calcul/15646-01';
 const COPY_DETAIL =
   'La copie doit montrer lisiblement l’état civil, la photo, la signature, les dates et l’autorité de délivrance.';
 
@@ -103,14 +104,14 @@ export const minorExitAuthorisation: Procedure = {
       code: '15646',
       version: '01',
       title: 'Autorisation de sortie du territoire',
-      url: 'https://www.service-public.gouv.fr/simulateur/calcul/15646-01',
+      url: FORM_URL,
     },
   ],
   onlineOptions: [
     {
       kind: 'teleprocedure',
       label: 'Remplir sur Service-Public',
-      url: 'https://www.service-public.gouv.fr/simulateur/calcul/15646-01',
+      url: FORM_URL,
     },
   ],
   officeServices: [],

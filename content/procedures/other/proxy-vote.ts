@@ -1,5 +1,6 @@
 import type { Condition, Procedure } from '@parvis/contract/procedures/schema';
 import { createYesNoQuestion } from '../shared';
+import { SWORN_STATEMENT_URL } from '../shared-links';
 
 const VOTER_RECORD_URL = 'https://situation.elections.interieur.gouv.fr/';
 const ONLINE_PROXY_URL = 'https://www.maprocuration.gouv.fr/';
@@ -121,7 +122,7 @@ export const proxyVote: Procedure = {
       id: 'immobility-statement',
       label: 'Attestation sur l’honneur',
       detail: 'Vous y déclarez ne pas pouvoir vous déplacer.',
-      url: 'https://www.service-public.gouv.fr/simulateur/calcul/AttestationHonneur',
+      url: SWORN_STATEMENT_URL,
       when: [HOME_VISIT],
     },
   ],

@@ -1,8 +1,9 @@
 import type { Condition, Procedure, Question } from '@parvis/contract/procedures/schema';
 import { housingQuestion } from '../shared';
+import { trackingLink } from '../shared-links';
 import { addressProof, hostDocuments, identityDocument, mandate } from './documents';
 import { mandateForm } from './forms';
-import { professionalDirectoryLink, trackingLink } from './links';
+import { professionalDirectoryLink } from './links';
 import { noCounterNotice } from './notices';
 import { filerQuestion, isFiledByProfessional } from './questions';
 import { archiveStep, deliveryStep, professionalStep } from './steps';

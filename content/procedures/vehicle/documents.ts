@@ -1,10 +1,11 @@
 import type { RequiredDocument } from '@parvis/contract/procedures/schema';
+import { isHosted } from '../shared';
+import { HOSTING_STATEMENT_URL } from '../shared-links';
 import { mandateForm, registrationForm, transferForm } from './forms';
 import {
   isDelegated,
   isFiledByProfessional,
   isFromOutsideEu,
-  isHosted,
   isInspectionExempt,
 } from './questions';
 
@@ -29,7 +30,7 @@ export const hostDocuments: RequiredDocument[] = [
     id: 'hosting-statement',
     label: 'Attestation d’hébergement',
     detail: 'Signée par vous et par la personne qui vous héberge.',
-    url: 'https://www.service-public.gouv.fr/simulateur/calcul/AttestationHebergement',
+    url: HOSTING_STATEMENT_URL,
     when: [isHosted],
   },
   {

@@ -1,5 +1,6 @@
 import type { Condition, Procedure, Question } from '@parvis/contract/procedures/schema';
 import { createYesNoQuestion, housingQuestion } from '../shared';
+import { trackingLink } from '../shared-links';
 import {
   addressProof,
   hostDocuments,
@@ -10,7 +11,7 @@ import {
   registrationApplication,
 } from './documents';
 import { lossDeclarationForm, mandateForm, registrationForm } from './forms';
-import { professionalDirectoryLink, trackingLink } from './links';
+import { professionalDirectoryLink } from './links';
 import { noCounterNotice } from './notices';
 import { filerQuestion, inspectionQuestion, isDelegated, isFiledByProfessional } from './questions';
 import {

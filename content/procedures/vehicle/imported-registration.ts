@@ -1,5 +1,6 @@
 import type { Condition, Procedure, Question } from '@parvis/contract/procedures/schema';
 import { createYesNoQuestion, housingQuestion } from '../shared';
+import { trackingLink } from '../shared-links';
 import {
   addressProof,
   attachedDrivingLicence,
@@ -20,12 +21,7 @@ import {
 } from './documents';
 import { registrationFee } from './fees';
 import { mandateForm, registrationForm, transferForm } from './forms';
-import {
-  costSimulatorLink,
-  firstRegistrationLink,
-  professionalDirectoryLink,
-  trackingLink,
-} from './links';
+import { costSimulatorLink, firstRegistrationLink, professionalDirectoryLink } from './links';
 import { coOwnerAddressNotice, foreignInspectionNotice, noCounterNotice } from './notices';
 import {
   filerQuestion,

@@ -27,9 +27,3 @@ export const simplimmatLink: OnlineOption = {
   label: 'Utiliser l’application Simplimmat',
   url: 'https://ants.gouv.fr/nos-missions/les-solutions-numeriques/simplimmat',
 };
-
-export const trackingLink: OnlineOption = {
-  kind: 'teleprocedure',
-  label: 'Suivre ma demande',
-  url: 'https://moncompte.ants.gouv.fr/connexion',
-};

@@ -1,5 +1,6 @@
 import type { Condition, Procedure } from '@parvis/contract/procedures/schema';
 import { createYesNoQuestion, housingQuestion } from '../shared';
+import { trackingLink } from '../shared-links';
 import {
   addressProof,
   attachedDrivingLicence,
@@ -15,12 +16,7 @@ import {
 } from './documents';
 import { registrationFee } from './fees';
 import { mandateForm, newVehicleForm } from './forms';
-import {
-  costSimulatorLink,
-  firstRegistrationLink,
-  professionalDirectoryLink,
-  trackingLink,
-} from './links';
+import { costSimulatorLink, firstRegistrationLink, professionalDirectoryLink } from './links';
 import { noCounterNotice } from './notices';
 import {
   filerQuestion,

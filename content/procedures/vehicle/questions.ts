@@ -38,7 +38,6 @@ export const originQuestion: Question = {
   ],
 };
 
-export const isHosted: Condition = { housing: ['hosted'] };
 export const isDelegated: Condition = { filer: ['relative', 'professional'] };
 export const isFiledByProfessional: Condition = { filer: ['professional'] };
 export const isInspectionExempt: Condition = { inspection: ['no'] };

@@ -1,5 +1,6 @@
 import type { Procedure } from '@parvis/contract/procedures/schema';
 import { housingQuestion } from '../shared';
+import { trackingLink } from '../shared-links';
 import {
   addressProof,
   conformityProof,
@@ -23,7 +24,6 @@ import {
   firstRegistrationLink,
   professionalDirectoryLink,
   simplimmatLink,
-  trackingLink,
 } from './links';
 import { coOwnerAddressNotice, foreignInspectionNotice, noCounterNotice } from './notices';
 import {
