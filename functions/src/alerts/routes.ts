@@ -7,7 +7,7 @@ import { departmentQuerySchema } from '@parvis/contract/departments';
 import { Router } from 'express';
 import type { ServerContext } from '../context';
 import { getActiveDepartment } from '../departments/repository';
-import { getClientNetwork, requireOwnerId } from '../http/client-identity';
+import { requireClient, requireOwnerId } from '../http/client-identity';
 import { parseInput } from '../http/errors';
 import { parseJsonBody } from '../http/json-body';
 import { createCachedJsonSender } from '../http/public-response';
@@ -28,7 +28,7 @@ export function createAlertRouter(context: ServerContext): Router {
       });
     })
     .put('/pushRegistration', parseJsonBody(), async (request, response) => {
-      const client = { ownerId: requireOwnerId(request), network: getClientNetwork(request) };
+      const client = requireClient(request);
       const registration = parseInput(pushRegistrationSchema, request.body);
       await getActiveDepartment(context, registration.departmentCode);
       const expiresAt = await saveRegistration(context, client, registration);

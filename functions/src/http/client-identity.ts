@@ -6,6 +6,12 @@ import { HttpError } from './errors';
 
 const IPV6_PREFIX_PART_COUNT = 4;
 
+/** The subjects of a request's rate limits. */
+export interface Client {
+  ownerId: string;
+  network: string;
+}
+
 /** The SHA-256 of the installation token, or null if the request has none. */
 export function findOwnerId(request: Request): string | null {
   const token = request.get(INSTALLATION_TOKEN_HEADER);
@@ -31,4 +37,8 @@ export function getClientNetwork(request: Request): string {
   return address instanceof ipaddr.IPv6
     ? address.parts.slice(0, IPV6_PREFIX_PART_COUNT).join(':')
     : address.toString();
+}
+
+export function requireClient(request: Request): Client {
+  return { ownerId: requireOwnerId(request), network: getClientNetwork(request) };
 }

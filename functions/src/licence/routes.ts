@@ -3,13 +3,12 @@ import {
   signInRequestSchema,
   tokenRequestSchema,
 } from '@parvis/contract/licence/schema';
-import { HOUR_MS } from '@parvis/contract/time';
 import { Router, type Request } from 'express';
 import type { ServerContext } from '../context';
-import { getClientNetwork, requireOwnerId } from '../http/client-identity';
+import { requireClient } from '../http/client-identity';
 import { HttpError, parseInput } from '../http/errors';
 import { parseJsonBody } from '../http/json-body';
-import { consumeRateLimits } from '../shared/rate-limit';
+import { consumeRateLimits, createHourlyLimit } from '../shared/rate-limit';
 import { claimPointsBalance, issueCustomToken } from './points-access';
 import { findLicenceStatus } from './registry';
 import { sendReturnPage } from './return-page';
@@ -26,13 +25,12 @@ async function enforceHourlyLimits(
   request: Request,
   action: keyof typeof HOURLY_LIMITS,
 ): Promise<void> {
-  const subjects = { installation: requireOwnerId(request), network: getClientNetwork(request) };
-  const limits = (['installation', 'network'] as const).map((scope) => ({
-    name: `${action}-${scope}`,
-    subject: subjects[scope],
-    maxCount: HOURLY_LIMITS[action][scope],
-    windowMs: HOUR_MS,
-  }));
+  const { ownerId, network } = requireClient(request);
+  const maxCounts = HOURLY_LIMITS[action];
+  const limits = [
+    createHourlyLimit(`${action}-installation`, ownerId, maxCounts.installation),
+    createHourlyLimit(`${action}-network`, network, maxCounts.network),
+  ];
   await context.firestore.runTransaction((transaction) =>
     consumeRateLimits(context, transaction, limits),
   );

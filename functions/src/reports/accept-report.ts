@@ -5,13 +5,13 @@ import {
 } from '@parvis/contract/reports/constants';
 import { computeDeadline } from '@parvis/contract/reports/rules';
 import type { ReportReceipt, ReportSubmission } from '@parvis/contract/reports/schema';
-import { HOUR_MS } from '@parvis/contract/time';
 import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import type { ServerContext } from '../context';
 import { getActiveDepartment } from '../departments/repository';
+import type { Client } from '../http/client-identity';
 import { HttpError } from '../http/errors';
-import { consumeRateLimits, type RateLimit } from '../shared/rate-limit';
+import { consumeRateLimits, createHourlyLimit, type RateLimit } from '../shared/rate-limit';
 import { readSettings } from '../shared/settings';
 import { decodePhoto } from './photo';
 import { discardPhoto, stagePhoto } from './photo-store';
@@ -20,11 +20,6 @@ import { reportSettingsSchema } from './settings';
 
 /** Residents behind one address contend for that address's counter. */
 const MAX_TRANSACTION_ATTEMPT_COUNT = 10;
-
-interface Client {
-  ownerId: string;
-  network: string;
-}
 
 type NewReport = Omit<ReportSubmission, 'photoBase64'> &
   Pick<ReportRecord, 'serverId' | 'photoParts' | 'expiresAt'>;
@@ -44,12 +39,7 @@ function listRateLimits(context: ServerContext, { ownerId, network }: Client): R
       maxCount: MAX_REPORT_COUNT_PER_WINDOW,
       windowMs: REPORT_WINDOW_MS,
     },
-    {
-      name: 'reports-network',
-      subject: network,
-      maxCount: settings.REPORTS_PER_HOUR_PER_NETWORK,
-      windowMs: HOUR_MS,
-    },
+    createHourlyLimit('reports-network', network, settings.REPORTS_PER_HOUR_PER_NETWORK),
   ];
 }
 

@@ -1,10 +1,9 @@
-import { HOUR_MS } from '@parvis/contract/time';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { ServerContext } from '../context';
 import { getDepartment } from '../departments/repository';
 import { sendMail } from '../shared/mailer';
-import { consumeRateLimits, refundRateLimits, type RateLimit } from '../shared/rate-limit';
+import { consumeRateLimits, createHourlyLimit, refundRateLimits } from '../shared/rate-limit';
 import { readSettings } from '../shared/settings';
 import { createDutyMessage } from './duty-message';
 import { readPhoto } from './photo-store';
@@ -44,12 +43,8 @@ async function sendWithinCap(context: ServerContext, report: ReportRecord): Prom
   const { firestore, environment } = context;
   const department = await getDepartment(context, report.departmentCode);
   if (!department.dutyEmail) throw new Error(`Department ${department.code} has no dutyEmail`);
-  const limit: RateLimit = {
-    name: 'report-mails',
-    subject: department.code,
-    maxCount: readSettings(environment, reportSettingsSchema).REPORT_MAILS_PER_HOUR,
-    windowMs: HOUR_MS,
-  };
+  const { REPORT_MAILS_PER_HOUR } = readSettings(environment, reportSettingsSchema);
+  const limit = createHourlyLimit('report-mails', department.code, REPORT_MAILS_PER_HOUR);
   const timestamp = await firestore.runTransaction((transaction) =>
     consumeRateLimits(context, transaction, [limit]),
   );

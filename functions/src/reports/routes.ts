@@ -3,7 +3,7 @@ import { localIdSchema, reportSubmissionSchema } from '@parvis/contract/reports/
 import { Router } from 'express';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
-import { getClientNetwork, requireOwnerId } from '../http/client-identity';
+import { requireClient, requireOwnerId } from '../http/client-identity';
 import { parseInput } from '../http/errors';
 import { parseJsonBody } from '../http/json-body';
 import { acceptReport } from './accept-report';
@@ -28,7 +28,7 @@ function createReportBody(report: ReportRecord): object {
 export function createReportRouter(context: ServerContext): Router {
   return Router()
     .post('/reports', parseJsonBody(MAX_BODY_BYTE_COUNT), async (request, response) => {
-      const client = { ownerId: requireOwnerId(request), network: getClientNetwork(request) };
+      const client = requireClient(request);
       const submission = parseInput(reportSubmissionSchema, request.body);
       const { receipt, isNew } = await acceptReport(context, client, submission);
       response.status(isNew ? 201 : 200).json(receipt);

@@ -1,13 +1,10 @@
+import { HOUR_MS } from '@parvis/contract/time';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
-import { createHmac } from 'node:crypto';
-import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
-import { readSettings } from './settings';
+import { computeKeyedHash } from './hash';
 
 export const RATE_LIMIT_COLLECTION = 'rateLimits';
-
-const settingsSchema = z.object({ HASH_SECRET: z.string().min(32) });
 
 /** At most `maxCount` events per `subject` in any window of `windowMs`. */
 export interface RateLimit {
@@ -18,14 +15,12 @@ export interface RateLimit {
   windowMs: number;
 }
 
-/** A hash that cannot be reversed by guessing `value` without `HASH_SECRET`. */
-export function computeKeyedHash({ environment }: ServerContext, value: string): string {
-  const { HASH_SECRET } = readSettings(environment, settingsSchema);
-  return createHmac('sha256', HASH_SECRET).update(value).digest('hex');
+export function createHourlyLimit(name: string, subject: string, maxCount: number): RateLimit {
+  return { name, subject, maxCount, windowMs: HOUR_MS };
 }
 
 function getLimitReference(context: ServerContext, limit: RateLimit): DocumentReference {
-  const id = `${limit.name}-${computeKeyedHash(context, limit.subject)}`;
+  const id = `${limit.name}-${computeKeyedHash(context.environment, limit.subject)}`;
   return context.firestore.collection(RATE_LIMIT_COLLECTION).doc(id);
 }
 
@@ -52,14 +47,8 @@ export async function consumeRateLimits(
     .map(({ limit, timestamps }) => Math.min(...timestamps) + limit.windowMs - now);
   if (delaysMs.length > 0) {
     const retryAfterSeconds = Math.ceil(Math.max(...delaysMs) / 1000);
-    throw new HttpError(
-      429,
-      'rate_limited',
-      `Rate limit reached; retry in ${retryAfterSeconds} s`,
-      {
-        retryAfterSeconds,
-      },
-    );
+    const message = `Rate limit reached; retry in ${retryAfterSeconds} s`;
+    throw new HttpError(429, 'rate_limited', message, { retryAfterSeconds });
   }
 
   for (const { limit, timestamps } of windows) {

@@ -1,10 +1,11 @@
 import type { PushDevice, PushRegistration } from '@parvis/contract/alerts/push';
 import type { Alert } from '@parvis/contract/alerts/schema';
-import { DAY_MS, HOUR_MS } from '@parvis/contract/time';
+import { DAY_MS } from '@parvis/contract/time';
 import { FieldPath, type DocumentData, type Query } from 'firebase-admin/firestore';
 import type { ServerContext } from '../../context';
+import type { Client } from '../../http/client-identity';
 import { computeSha256 } from '../../shared/hash';
-import { consumeRateLimits } from '../../shared/rate-limit';
+import { consumeRateLimits, createHourlyLimit } from '../../shared/rate-limit';
 
 export const REGISTRATION_COLLECTION = 'pushRegistrations';
 export const REGISTRATION_LIFETIME_MS = 270 * DAY_MS;
@@ -56,20 +57,15 @@ export function createRegistrationDocument(
 /** Replaces the owner's registration, and returns its expiry. */
 export function saveRegistration(
   context: ServerContext,
-  { ownerId, network }: { ownerId: string; network: string },
+  { ownerId, network }: Client,
   registration: PushRegistration,
 ): Promise<Date> {
   const { firestore } = context;
   return firestore.runTransaction(async (transaction) => {
     const { docs } = await transaction.get(queryOwner(context, ownerId));
     const now = await consumeRateLimits(context, transaction, [
-      { name: 'push-owner', subject: ownerId, maxCount: MAX_OWNER_WRITE_COUNT, windowMs: HOUR_MS },
-      {
-        name: 'push-network',
-        subject: network,
-        maxCount: MAX_NETWORK_WRITE_COUNT,
-        windowMs: HOUR_MS,
-      },
+      createHourlyLimit('push-owner', ownerId, MAX_OWNER_WRITE_COUNT),
+      createHourlyLimit('push-network', network, MAX_NETWORK_WRITE_COUNT),
     ]);
     const expiresAt = new Date(now + REGISTRATION_LIFETIME_MS);
     const { id, data } = createRegistrationDocument(ownerId, registration, expiresAt);

@@ -3,13 +3,9 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerContext } from '../../context';
+import { computeKeyedHash } from '../../shared/hash';
 import { MailError, MAX_SMTP_TIMEOUT_MS } from '../../shared/mailer';
-import {
-  computeKeyedHash,
-  consumeRateLimits,
-  refundRateLimits,
-  type RateLimit,
-} from '../../shared/rate-limit';
+import { consumeRateLimits, refundRateLimits, type RateLimit } from '../../shared/rate-limit';
 
 export const DELIVERY_COLLECTION = 'formDeliveries';
 
@@ -68,9 +64,11 @@ export async function deliverOnce(
   context: ServerContext,
   delivery: Delivery,
 ): Promise<DeliveryOutcome> {
-  const { firestore } = context;
+  const { firestore, environment } = context;
   const { id, limits } = delivery;
-  const reference = firestore.collection(DELIVERY_COLLECTION).doc(computeKeyedHash(context, id));
+  const reference = firestore
+    .collection(DELIVERY_COLLECTION)
+    .doc(computeKeyedHash(environment, id));
 
   const deadline = performance.now() + ATTEMPT_TIMEOUT_MS;
   let claim = await claimDelivery(context, reference, limits);

@@ -1,7 +1,6 @@
-import { HOUR_MS } from '@parvis/contract/time';
 import { randomInt } from 'node:crypto';
 import { z } from 'zod';
-import { type RateLimit } from '../../shared/rate-limit';
+import { createHourlyLimit, type RateLimit } from '../../shared/rate-limit';
 import { readSettings, type Environment } from '../../shared/settings';
 
 const OVERALL_SHARD_COUNT = 20;
@@ -16,11 +15,6 @@ const settingsSchema = z.object({
   FORMS_EMAIL_OVERALL_LIMIT: countSchema.default(2000),
 });
 
-export interface Client {
-  ownerId: string | null;
-  network: string;
-}
-
 /** Maps the aliases of one mailbox (a `+tag`, Gmail's dots) to one string. */
 function getMailboxId(email: string): string {
   const mailbox = email.replace(/\+[^@]*@/, '@');
@@ -28,31 +22,27 @@ function getMailboxId(email: string): string {
   return GMAIL_DOMAINS.includes(domain) ? `${localPart.replaceAll('.', '')}@gmail.com` : mailbox;
 }
 
-function createHourlyLimit(name: string, subject: string, maxCount: number): RateLimit {
-  return { name: `forms-${name}`, subject, maxCount, windowMs: HOUR_MS };
-}
-
 /** One document for all sends would serialise them, so each counts against a random shard. */
 function pickOverallShard(overallLimit: number): RateLimit {
   const shardCount = Math.min(OVERALL_SHARD_COUNT, overallLimit);
   const shardLimit = Math.floor(overallLimit / shardCount);
-  return createHourlyLimit('overall', String(randomInt(shardCount)), shardLimit);
+  return createHourlyLimit('forms-overall', String(randomInt(shardCount)), shardLimit);
 }
 
 export function listSendLimits(
   environment: Environment,
   email: string,
-  { ownerId, network }: Client,
+  { ownerId, network }: { ownerId: string | null; network: string },
 ): RateLimit[] {
   const settings = readSettings(environment, settingsSchema);
   const limits = [
-    createHourlyLimit('recipient', getMailboxId(email), settings.FORMS_EMAIL_RECIPIENT_LIMIT),
-    createHourlyLimit('network', network, settings.FORMS_EMAIL_NETWORK_LIMIT),
+    createHourlyLimit('forms-recipient', getMailboxId(email), settings.FORMS_EMAIL_RECIPIENT_LIMIT),
+    createHourlyLimit('forms-network', network, settings.FORMS_EMAIL_NETWORK_LIMIT),
     pickOverallShard(settings.FORMS_EMAIL_OVERALL_LIMIT),
   ];
   if (ownerId) {
     limits.push(
-      createHourlyLimit('installation', ownerId, settings.FORMS_EMAIL_INSTALLATION_LIMIT),
+      createHourlyLimit('forms-installation', ownerId, settings.FORMS_EMAIL_INSTALLATION_LIMIT),
     );
   }
   return limits;
