@@ -1,10 +1,7 @@
 import type { Request, Response } from 'express';
-import { LRUCache } from 'lru-cache';
 import { gzipSync } from 'node:zlib';
 import { computeSha256 } from '../shared/hash';
-
-const PUBLIC_CACHE_TTL_MS = 30_000;
-const MAX_CACHED_RESPONSE_COUNT = 500;
+import { createMemoryCache } from '../shared/memory-cache';
 
 interface EncodedJson {
   body: Buffer;
@@ -23,24 +20,6 @@ function sendEncodedJson(request: Request, response: Response, json: EncodedJson
   response.set({ ETag: json.etag, 'Cache-Control': 'public, no-cache' }).vary('Accept-Encoding');
   if (isGzipAccepted) response.set('Content-Encoding', 'gzip');
   response.type('json').send(isGzipAccepted ? json.gzippedBody : json.body);
-}
-
-export type MemoryCache<Value> = (key: string, load: () => Promise<Value>) => Promise<Value>;
-
-/** Concurrent reads of one key share one `load`, and a failure is not cached. */
-export function createMemoryCache<Value>(ttlMs = PUBLIC_CACHE_TTL_MS): MemoryCache<Value> {
-  const cache = new LRUCache<string, Promise<Value>>({
-    max: MAX_CACHED_RESPONSE_COUNT,
-    ttl: ttlMs,
-  });
-  return (key, load) => {
-    const cachedValue = cache.get(key);
-    if (cachedValue) return cachedValue;
-    const value = load();
-    cache.set(key, value);
-    value.catch(() => cache.delete(key));
-    return value;
-  };
 }
 
 export type CachedJsonSender = (

@@ -3,8 +3,8 @@ import * as logger from 'firebase-functions/logger';
 import * as oidc from 'openid-client';
 import { z } from 'zod';
 import { HttpError } from '../http/errors';
-import { createMemoryCache } from '../http/public-response';
 import { isLoopbackHost, secureUrlSchema } from '../shared/addresses';
+import { createMemoryCache } from '../shared/memory-cache';
 import { readSettings, type Environment } from '../shared/settings';
 
 const providerSettingsSchema = z.object({
