@@ -1,3 +1,5 @@
+import { DAY_MS, HOUR_MS } from '../time';
+
 export const REPORT_CATEGORIES = [
   'flood',
   'snow',
@@ -35,10 +37,10 @@ export const MAX_ADDRESS_LENGTH = 200;
 export const MAX_PHOTO_BYTE_COUNT = 5 * 1024 * 1024;
 
 export const MAX_REPORT_COUNT_PER_WINDOW = 5;
-export const REPORT_WINDOW_MS = 3_600_000;
-export const HANDLING_DURATION_MS = 24 * 3_600_000;
+export const REPORT_WINDOW_MS = HOUR_MS;
+export const HANDLING_DURATION_MS = 24 * HOUR_MS;
 export const RETENTION_DAY_COUNT = 90;
-export const RETENTION_MS = RETENTION_DAY_COUNT * 24 * 3_600_000;
+export const RETENTION_MS = RETENTION_DAY_COUNT * DAY_MS;
 
 /** The most reports that one `GET reports` names or returns. */
 export const MAX_LISTED_REPORT_COUNT = 50;

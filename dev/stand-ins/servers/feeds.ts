@@ -1,11 +1,11 @@
-import { HOUR_MS } from '@parvis/contract/time';
+import { HOUR_MS, MINUTE_MS } from '@parvis/contract/time';
 import { Router } from 'express';
 import { getFunctionsUrl, LOOPBACK_HOST, PORTS } from '../../ports';
 import { createFeedApp, type PublishedArticle, type SampleFeed } from '../feeds/feed-app';
 import { ISERE_ARTICLES, NATIONAL_ARTICLES, type SampleArticle } from '../feeds/sample-articles';
 import { startHttpServer, type Hosts, type StandIn } from '../stand-in';
 
-const SCHEDULE_INTERVAL_MS = 10 * 60_000;
+const SCHEDULE_INTERVAL_MS = 10 * MINUTE_MS;
 const NATIONAL_FEED_ID = 'ministry';
 
 function createFeed(id: string, title: string, samples: SampleArticle[]): SampleFeed {

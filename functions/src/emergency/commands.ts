@@ -5,7 +5,8 @@ import { z } from 'zod';
 import type { CommandContext } from '../cli/command-context';
 import { getDepartment } from '../departments/repository';
 import { parseInput } from '../http/errors';
-import { readTextSource } from '../shared/read-text-source';
+import { decodeText } from '../shared/decode-text';
+import { readSource } from '../shared/read-source';
 import { CONTACT_COLUMNS } from './contact-row';
 import { parseContacts } from './parse-contacts';
 import { replaceContacts } from './repository';
@@ -29,7 +30,8 @@ export function registerEmergencyCommands(program: Command, context: CommandCont
     .action(async (source: string, options: unknown) => {
       const { department, maxDistance } = parseInput(importOptionsSchema, options);
       const { code } = await getDepartment(context, department);
-      const contacts = parseContacts(await readTextSource(source, MAX_BYTE_COUNT), maxDistance);
+      const text = decodeText(await readSource(source, MAX_BYTE_COUNT));
+      const contacts = parseContacts(text, maxDistance);
       await replaceContacts(context, code, contacts);
       const kindCounts = CONTACT_KINDS.map(
         (kind) => `${contacts.filter((contact) => contact.kind === kind).length} ${kind}`,

@@ -1,3 +1,4 @@
+import { formatFormReference } from '@parvis/contract/forms/definition';
 import { PDFDocument } from 'pdf-lib';
 import type { CommandContext } from '../cli/command-context';
 import { listProcedures } from '../procedures/repository';
@@ -33,7 +34,7 @@ export async function importForms(context: CommandContext, directory?: string): 
   const failures: string[] = [];
 
   for (const form of forms) {
-    const name = `${form.code}*${form.version}`;
+    const name = formatFormReference(form);
     try {
       const bytes = await source.readForm(form);
       if (!bytes) {

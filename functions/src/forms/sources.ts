@@ -2,16 +2,15 @@ import type { ProcedureForm } from '@parvis/contract/procedures/schema';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
-import { secureUrlSchema } from '../shared/addresses';
+import { secureBaseUrlSchema } from '../shared/addresses';
 import { readResponseBody, readSource } from '../shared/read-source';
 import { readSettings, type Environment } from '../shared/settings';
 
-/** Below Firestore's 10 MiB limit on a transaction. */
 /** A form is stored in one commit, which the Firestore emulator limits to 4 MiB. */
 const MAX_FORM_BYTE_COUNT = 4_000_000;
 const DOWNLOAD_TIMEOUT_MS = 30_000;
 
-const settingsSchema = z.object({ FORM_SOURCE_URL: secureUrlSchema });
+const settingsSchema = z.object({ FORM_SOURCE_URL: secureBaseUrlSchema });
 
 export type FormEdition = Pick<ProcedureForm, 'code' | 'version'>;
 
@@ -46,11 +45,11 @@ export async function openDirectorySource(
 }
 
 export function openOfficialSource(environment: Environment): FormSource {
-  const baseUrl = readSettings(environment, settingsSchema).FORM_SOURCE_URL.replace(/\/$/, '');
+  const { FORM_SOURCE_URL } = readSettings(environment, settingsSchema);
   return {
     skippedFilenames: [],
     async readForm({ code, version }) {
-      const url = `${baseUrl}/cerfa_${code}.do`;
+      const url = `${FORM_SOURCE_URL}/cerfa_${code}.do`;
       const response = await fetch(url, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) });
       if (response.status === 404) return null;
       if (!response.ok) throw new Error(`${url} returned status ${response.status}`);

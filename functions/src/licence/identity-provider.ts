@@ -5,14 +5,14 @@ import { z } from 'zod';
 import { HttpError } from '../http/errors';
 import { isLoopbackHost, secureUrlSchema } from '../shared/addresses';
 import { createMemoryCache } from '../shared/memory-cache';
-import { readSettings, type Environment } from '../shared/settings';
+import { positiveIntegerSchema, readSettings, type Environment } from '../shared/settings';
 
 const providerSettingsSchema = z.object({
   OIDC_ISSUER: secureUrlSchema,
   OIDC_CLIENT_ID: z.string().min(1),
   OIDC_CLIENT_SECRET: z.string().min(1),
   OIDC_SIGNING_ALGORITHM: z.enum(['ES256', 'RS256']).default('ES256'),
-  OIDC_TIMEOUT_SECONDS: z.coerce.number().int().positive().default(8),
+  OIDC_TIMEOUT_SECONDS: positiveIntegerSchema.default(8),
 });
 
 /** FranceConnect's pivot identity. Each claim is requested with the scope of the same name. */

@@ -8,17 +8,17 @@ import * as logger from 'firebase-functions/logger';
 import { z, type ZodType } from 'zod';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
-import { secureUrlSchema } from '../shared/addresses';
+import { secureBaseUrlSchema } from '../shared/addresses';
 import { readResponseBody } from '../shared/read-source';
-import { readSettings } from '../shared/settings';
+import { positiveIntegerSchema, readSettings } from '../shared/settings';
 import type { Identity } from './identity-provider';
 
 const MAX_REPLY_BYTE_COUNT = 16_384;
 
 const settingsSchema = z.object({
-  LICENCE_REGISTRY_URL: secureUrlSchema.transform((url) => url.replace(/\/$/, '')),
+  LICENCE_REGISTRY_URL: secureBaseUrlSchema,
   LICENCE_REGISTRY_TOKEN: z.string().min(1),
-  LICENCE_REGISTRY_TIMEOUT_MS: z.coerce.number().int().positive().default(8000),
+  LICENCE_REGISTRY_TIMEOUT_MS: positiveIntegerSchema.default(8000),
 });
 
 /** Distinguishes a missing record from the 404 of a wrong `LICENCE_REGISTRY_URL`. */

@@ -1,5 +1,6 @@
 import type { SignInError } from '@parvis/contract/licence/constants';
 import type { PointsBalance, SignInRequest } from '@parvis/contract/licence/schema';
+import { MINUTE_MS } from '@parvis/contract/time';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { ServerContext } from '../context';
 import { computeSha256 } from '../shared/hash';
@@ -24,10 +25,10 @@ interface StepData {
 type StepName = keyof StepData;
 
 export const STEP_LIFETIMES_MS: Record<StepName, number> = {
-  authorization: 600_000,
-  logout: 120_000,
-  return: 60_000,
-  points: 60_000,
+  authorization: 10 * MINUTE_MS,
+  logout: 2 * MINUTE_MS,
+  return: MINUTE_MS,
+  points: MINUTE_MS,
 };
 
 function getStepReference(context: ServerContext, name: StepName, key: string): DocumentReference {

@@ -4,6 +4,7 @@ import {
   type NewsChannel,
 } from '@parvis/contract/news/channel';
 import type { NewsItem, NewsPageQuery } from '@parvis/contract/news/schema';
+import { DAY_MS } from '@parvis/contract/time';
 import {
   FieldPath,
   type CollectionReference,
@@ -19,7 +20,7 @@ export const NEWS_CHANNEL_COLLECTION = 'newsChannels';
 export const NEWS_ARTICLE_COLLECTION = 'newsArticles';
 
 const ARTICLES_PER_TRANSACTION = 250;
-const MAX_FUTURE_OFFSET_MS = 24 * 60 * 60_000;
+const MAX_FUTURE_OFFSET_MS = DAY_MS;
 
 type ArticleRecord = Omit<NewsItem, 'id' | 'scope'>;
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@parvis/contract/time';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { ServerContext } from '../context';
@@ -16,7 +17,7 @@ import {
 import { reportSettingsSchema } from './settings';
 
 /** How long a claim excludes other senders, and so the least delay before a retry. */
-export const MAIL_LEASE_MS = 4 * 60_000;
+export const MAIL_LEASE_MS = 4 * MINUTE_MS;
 const MAX_MAIL_COUNT_PER_RUN = 100;
 
 /** The first attempt is due at once, even if the API's clock is ahead of this instance's. */

@@ -9,3 +9,6 @@ export const secureUrlSchema = z.url({ protocol: /^https?$/, abort: true }).refi
   const { protocol, hostname } = new URL(url);
   return protocol === 'https:' || isLoopbackHost(hostname);
 }, 'Expected https, except on loopback');
+
+/** Without its trailing slash, so that a path can be appended. */
+export const secureBaseUrlSchema = secureUrlSchema.transform((url) => url.replace(/\/$/, ''));

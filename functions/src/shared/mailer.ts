@@ -1,7 +1,7 @@
 import { createTransport, type NodemailerError, type SendMailOptions } from 'nodemailer';
 import { z } from 'zod';
 import { isLoopbackHost } from './addresses';
-import { readSettings, type Environment } from './settings';
+import { positiveIntegerSchema, readSettings, type Environment } from './settings';
 
 const IMPLICIT_TLS_PORT = 465;
 const AUTHENTICATION_REQUIRED_CODE = 530;
@@ -10,10 +10,10 @@ export const MAX_SMTP_TIMEOUT_MS = 9000;
 
 const settingsSchema = z.object({
   SMTP_HOST: z.string().min(1),
-  SMTP_PORT: z.coerce.number().int().positive(),
+  SMTP_PORT: positiveIntegerSchema,
   SMTP_USER: z.string().min(1),
   SMTP_PASSWORD: z.string().min(1),
-  SMTP_TIMEOUT_MS: z.coerce.number().int().positive().max(MAX_SMTP_TIMEOUT_MS).default(8000),
+  SMTP_TIMEOUT_MS: positiveIntegerSchema.max(MAX_SMTP_TIMEOUT_MS).default(8000),
   MAIL_FROM: z.string().min(1),
 });
 

@@ -1,8 +1,10 @@
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 
 export type Environment = Record<string, string | undefined>;
 
 export const REGION = 'europe-west1';
+
+export const positiveIntegerSchema = z.coerce.number().int().positive();
 
 /** Parses a feature's settings. The error names each setting, and never its value. */
 export function readSettings<Settings>(

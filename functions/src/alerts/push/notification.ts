@@ -1,4 +1,4 @@
-import { type AlertSeverity } from '@parvis/contract/alerts/constants';
+import type { AlertSeverity } from '@parvis/contract/alerts/constants';
 import type { PushData } from '@parvis/contract/alerts/push';
 import {
   getAlertChannelId,
@@ -7,6 +7,7 @@ import {
 } from '@parvis/contract/alerts/rules';
 import type { Alert } from '@parvis/contract/alerts/schema';
 import { DAY_MS } from '@parvis/contract/time';
+import { truncateText } from '../../shared/truncate-text';
 
 /** Keeps the payload well under the 4 KB that APNs and FCM accept. */
 const MAX_BODY_LENGTH = 300;
@@ -39,11 +40,6 @@ export function formatLocalTime(instant: string, timeZone: string): string {
     minute: '2-digit',
     timeZone,
   }).format(new Date(instant));
-}
-
-function truncateText(text: string, maxLength: number): string {
-  const characters = [...text];
-  return characters.length <= maxLength ? text : `${characters.slice(0, maxLength - 1).join('')}…`;
 }
 
 export function createAlertNotification(

@@ -1,3 +1,4 @@
+import { formatFormReference } from '@parvis/contract/forms/definition';
 import type { Language } from '@parvis/contract/primitives';
 import { formatFee } from '@parvis/contract/procedures/format';
 import type { ResolvedProcedure } from '@parvis/contract/procedures/resolve';
@@ -74,7 +75,7 @@ function createFormItem(
   isAttached: boolean,
   strings: EmailStrings,
 ): ContentItem {
-  const title = `${form.title} (Cerfa\u00A0${form.code}*${form.version})`;
+  const title = `${form.title} (Cerfa\u00A0${formatFormReference(form)})`;
   return isAttached
     ? { title, detail: strings.attachedForm(getFormFilename(form)) }
     : { title, detail: strings.linkedForm, link: { label: strings.downloadForm, url: form.url } };

@@ -1,18 +1,16 @@
 import { randomInt } from 'node:crypto';
 import { z } from 'zod';
 import { createHourlyLimit, type RateLimit } from '../../shared/rate-limit';
-import { readSettings, type Environment } from '../../shared/settings';
+import { positiveIntegerSchema, readSettings, type Environment } from '../../shared/settings';
 
 const OVERALL_SHARD_COUNT = 20;
 const GMAIL_DOMAINS = ['gmail.com', 'googlemail.com'];
 
-const countSchema = z.coerce.number().int().positive();
-
 const settingsSchema = z.object({
-  FORMS_EMAIL_RECIPIENT_LIMIT: countSchema.default(5),
-  FORMS_EMAIL_INSTALLATION_LIMIT: countSchema.default(15),
-  FORMS_EMAIL_NETWORK_LIMIT: countSchema.default(60),
-  FORMS_EMAIL_OVERALL_LIMIT: countSchema.default(2000),
+  FORMS_EMAIL_RECIPIENT_LIMIT: positiveIntegerSchema.default(5),
+  FORMS_EMAIL_INSTALLATION_LIMIT: positiveIntegerSchema.default(15),
+  FORMS_EMAIL_NETWORK_LIMIT: positiveIntegerSchema.default(60),
+  FORMS_EMAIL_OVERALL_LIMIT: positiveIntegerSchema.default(2000),
 });
 
 /** Maps the aliases of one mailbox (a `+tag`, Gmail's dots) to one string. */

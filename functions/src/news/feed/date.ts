@@ -1,4 +1,5 @@
 import { normalizeText } from '@parvis/contract/text';
+import { MINUTE_MS } from '@parvis/contract/time';
 
 /** English and French prefixes: French sites often localise their RFC 822 dates. */
 const MONTH_PATTERNS = [
@@ -75,5 +76,5 @@ export function parseFeedDate(text: string): string | null {
     wallClock.getUTCMonth() === monthIndex && wallClock.getUTCHours() === Number(hour);
   if (!isInRange || Number.isNaN(offsetMinutes)) return null;
   const secondsMs = Math.round(Number(second) * 1000);
-  return new Date(wallClock.getTime() + secondsMs - offsetMinutes * 60_000).toISOString();
+  return new Date(wallClock.getTime() + secondsMs - offsetMinutes * MINUTE_MS).toISOString();
 }

@@ -1,6 +1,6 @@
 import { webUrlSchema } from '@parvis/contract/primitives';
-import { decodeBuffer } from 'encoding-sniffer';
-import { isUtf8 } from 'node:buffer';
+import { decodeText } from '../../shared/decode-text';
+import { truncateText } from '../../shared/truncate-text';
 import { MAX_SUMMARY_LENGTH, MAX_TITLE_LENGTH, type SourceArticle } from '../article';
 import { parseFeedDate } from './date';
 import { readFeedEntries, type FeedEntry } from './entries';
@@ -28,13 +28,6 @@ function resolveWebUrl(reference?: string, baseUrl?: string): string | undefined
   if (!reference || !URL.canParse(reference, baseUrl)) return undefined;
   const { href } = new URL(reference, baseUrl);
   return href.length <= MAX_URL_LENGTH ? webUrlSchema.safeParse(href).data : undefined;
-}
-
-/** Cuts between words where there are any, and never inside a surrogate pair. */
-function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  const head = text.slice(0, maxLength - 1);
-  return `${head.replace(/\s+\S*$|[\uD800-\uDBFF]$/, '')}…`;
 }
 
 function findImageUrl(entry: FeedEntry, articleUrl: string): string | null {
@@ -90,11 +83,7 @@ function findSharedLinks(entries: FeedEntry[]): Set<string | undefined> {
 
 /** Skips invalid items. Throws if the document is not a feed, or if every item is invalid. */
 export function parseArticles({ bytes, url, charset }: FeedDocument): ParsedFeed {
-  const xml = decodeBuffer(bytes, {
-    transportLayerEncodingLabel: charset,
-    defaultEncoding: isUtf8(bytes) ? 'utf-8' : 'windows-1252',
-  });
-  const { entries, baseUrl } = readFeedEntries(xml);
+  const { entries, baseUrl } = readFeedEntries(decodeText(bytes, charset));
   const feedBaseUrl = resolveWebUrl(baseUrl, url) ?? url;
   const sharedLinks = findSharedLinks(entries);
 

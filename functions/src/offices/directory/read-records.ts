@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { isWebUrl } from '../../shared/read-source';
-import { readTextSource } from '../../shared/read-text-source';
+import { decodeText } from '../../shared/decode-text';
+import { isWebUrl, readSource } from '../../shared/read-source';
 import { SERVICES_BY_TYPE } from './convert-record';
 import { directoryRecordSchema } from './record-schema';
 
@@ -27,7 +27,7 @@ async function readPage(source: string): Promise<DirectoryRecords> {
   const name = source.split('?')[0];
   let json: unknown;
   try {
-    json = JSON.parse(await readTextSource(source, MAX_BYTE_COUNT));
+    json = JSON.parse(decodeText(await readSource(source, MAX_BYTE_COUNT)));
   } catch (error) {
     throw new Error(`Cannot read ${name} as JSON: ${(error as Error).message}`, { cause: error });
   }
