@@ -17,7 +17,7 @@ export const api = onRequest(
     region: REGION,
     memory: '1GiB',
     concurrency: 20,
-    // The API uses no cookie, so another origin gains nothing that curl lacks.
+    // The API uses no cookie, so a cross-origin request carries no ambient credentials.
     cors: true,
     secrets: [...MAIL_SECRETS, 'HASH_SECRET', 'OIDC_CLIENT_SECRET', 'LICENCE_REGISTRY_TOKEN'],
   },

@@ -7,7 +7,7 @@ import type { CommandContext } from '../../../functions/src/cli/command-context'
 import { runOperatorCommand } from '../../../functions/src/cli/program';
 import { PORTS } from '../../ports';
 import { startPushGateway, type PushGateway } from '../push/push-gateway';
-import type { StandInModule } from '../stand-in';
+import type { Hosts, StandIn } from '../stand-in';
 
 const DEPARTMENT_CODE = '38';
 const RED_ALERT_TITLE = 'Pluies intenses et inondations';
@@ -54,7 +54,10 @@ function renderPanel(gateway: PushGateway): string {
     <table>${rows.join('')}</table>`;
 }
 
-export const startStandIn: StandInModule['startStandIn'] = async ({ bindHost, context }) => {
+export async function startStandIn({
+  bindHost,
+  context,
+}: Hosts & { context: CommandContext }): Promise<StandIn> {
   const gateway = await startPushGateway(PORTS.push, bindHost);
   gateway.renderPanel = () => renderPanel(gateway);
   gateway.consoleRouter = Router()
@@ -68,4 +71,4 @@ export const startStandIn: StandInModule['startStandIn'] = async ({ bindHost, co
       response.redirect(303, '/');
     });
   return gateway;
-};
+}

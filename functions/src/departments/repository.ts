@@ -10,7 +10,7 @@ export interface DepartmentRecord extends Department {
   dutyEmail?: string;
 }
 
-function requireDefaults(code: string): Department {
+function requireBundledDepartment(code: string): Department {
   const department = DEPARTMENTS.find((candidate) => candidate.code === code);
   if (department) return department;
   throw new HttpError(404, 'unknown_department', `Department ${code} does not exist`, {
@@ -29,7 +29,7 @@ export async function getDepartment(
   { firestore }: ServerContext,
   code: string,
 ): Promise<DepartmentRecord> {
-  const defaults = requireDefaults(code);
+  const defaults = requireBundledDepartment(code);
   const snapshot = await firestore.collection(DEPARTMENT_COLLECTION).doc(code).get();
   return { ...defaults, ...snapshot.data() };
 }
@@ -51,6 +51,6 @@ export async function updateDepartment(
   code: string,
   changes: Partial<DepartmentRecord>,
 ): Promise<void> {
-  requireDefaults(code);
+  requireBundledDepartment(code);
   await firestore.collection(DEPARTMENT_COLLECTION).doc(code).set(changes, { merge: true });
 }

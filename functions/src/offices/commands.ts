@@ -43,7 +43,7 @@ export function registerOfficeCommands(program: Command, context: CommandContext
     .description('import offices from the national directory, keeping what the operator set')
     .argument('[file_or_url]', 'records in the format of the directory API', DIRECTORY_API_URL)
     .requiredOption('--department <code>', 'the department to import')
-    .option('--prune', 'delete the offices that this import does not bring', false)
+    .option('--prune', 'delete the offices that are absent from this import', false)
     .action(async (source: string, { department, prune }: { department: string; prune: boolean }) =>
       importOffices(context, {
         departmentCode: await resolveDepartmentCode(department),
@@ -72,7 +72,7 @@ export function registerOfficeCommands(program: Command, context: CommandContext
     });
   offices
     .command('update <id>')
-    .description('set details that imports then leave alone; the value "none" clears one')
+    .description('set details that imports do not overwrite; the value "none" clears one')
     .option('--booking-url <url>', 'the page that Book online opens')
     .option('--accessibility <text>', 'notes for people with reduced mobility, in French')
     .option('--services <list>', `comma-separated, among ${OFFICE_SERVICES.join(', ')}`)

@@ -51,7 +51,7 @@ function replayAcceptance(snapshot: DocumentSnapshot, client: Client): Acceptanc
   return { receipt: { serverId, status: 'received', receivedAt }, isNew: false };
 }
 
-/** Creates the report and spends the quotas in one transaction, which fails if the report exists. */
+/** Creates the report and consumes the rate limits in one transaction. Fails if it exists. */
 function commitReport(
   context: ServerContext,
   client: Client,
@@ -107,7 +107,7 @@ export async function acceptReport(
   } catch (error) {
     // A concurrent copy of this request may have stored the report meanwhile.
     const latestSnapshot = await reference.get();
-    // After a failure other than a refusal, the commit may still land: TTL removes unused chunks.
+    // After a failure other than a refusal, the commit may still succeed: TTL removes unused chunks.
     if (!latestSnapshot.exists && !(error instanceof HttpError)) throw error;
     const isPhotoUsed = isDeepStrictEqual(latestSnapshot.get('photoParts'), photoParts);
     if (!isPhotoUsed) await discardPhoto(reference, photoParts);

@@ -9,7 +9,7 @@ export type StatusChange =
 
 function getChangedFields(change: StatusChange, now: Date): Partial<ReportRecord> {
   if (change.status === 'forwarded') return { ...change, forwardedAt: now.toISOString() };
-  // Rejecting a flood of spam also cancels its mails that the cap has postponed.
+  // A rejection also cancels a mail that the rate limit has postponed.
   const cancelledMail = change.status === 'rejected' && { mailDueAt: null };
   return { ...change, ...cancelledMail, resolvedAt: now.toISOString() };
 }

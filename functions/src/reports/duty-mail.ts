@@ -16,7 +16,7 @@ import {
 } from './repository';
 import { reportSettingsSchema } from './settings';
 
-/** How long a claim excludes other senders, and so the least delay before a retry. */
+/** How long a claim excludes other senders, and so the minimum delay before a retry. */
 export const MAIL_LEASE_MS = 4 * MINUTE_MS;
 const MAX_MAIL_COUNT_PER_RUN = 100;
 
@@ -39,8 +39,8 @@ function claimMail(
   });
 }
 
-/** Throws a 429 if the department has reached its cap. A failed mail does not count towards it. */
-async function sendWithinCap(context: ServerContext, report: ReportRecord): Promise<void> {
+/** Throws a 429 if the department is at `REPORT_MAILS_PER_HOUR`. A failed mail is not counted. */
+async function sendRateLimitedMail(context: ServerContext, report: ReportRecord): Promise<void> {
   const { firestore, environment } = context;
   const department = await getDepartment(context, report.departmentCode);
   if (!department.dutyEmail) throw new Error(`Department ${department.code} has no dutyEmail`);
@@ -66,7 +66,7 @@ export async function sendDutyMail(context: ServerContext, serverId: string): Pr
   const report = await claimMail(context, reference);
   if (!report) return;
   try {
-    await sendWithinCap(context, report);
+    await sendRateLimitedMail(context, report);
   } catch (error) {
     logger.error('Report mail failed', { serverId, reason: (error as Error).message });
     return;

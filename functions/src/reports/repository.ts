@@ -21,7 +21,7 @@ export interface ReportRecord extends Omit<ReportSubmission, 'photoBase64'>, Rep
   receivedAt: string;
   deadlineAt: string;
   photoParts: PhotoPart[];
-  /** When the e-mail to the duty address is next attempted; null once none is owed. */
+  /** When the e-mail to the duty address is next attempted; null once it is sent or cancelled. */
   mailDueAt: string | null;
   mailSentAt: string | null;
   expiresAt: Timestamp;

@@ -27,7 +27,7 @@ beforeEach(async () => {
 afterEach(() => Promise.all([gateway.stop(), scriptedGateway?.stop()]));
 
 /** Replaces the stand-in. `respond` returns a status or a JSON body. Returns the requests. */
-async function scriptGateway(respond) {
+async function startGatewayStub(respond) {
   const requests = [];
   const app = express().use(express.json(), async (request, response) => {
     const tokens = request.body.devices.map(({ token }) => token);
@@ -170,7 +170,7 @@ describe('recipients', () => {
 describe('a trigger that fires again', () => {
   it('sends nothing after the delivery is complete', async () => {
     await registerDevices(1);
-    const requests = await scriptGateway(() => ({ invalidTokens: [] }));
+    const requests = await startGatewayStub(() => ({ invalidTokens: [] }));
     const id = await publishAlert(server);
     await deliverAlert(id);
 
@@ -181,7 +181,7 @@ describe('a trigger that fires again', () => {
 
   it('sends nothing twice when it runs concurrently', async () => {
     const tokens = await registerDevices(5);
-    const requests = await scriptGateway(() => ({ invalidTokens: [] }));
+    const requests = await startGatewayStub(() => ({ invalidTokens: [] }));
     const id = await publishAlert(server);
 
     await Promise.allSettled([deliverAlert(id), deliverAlert(id)]);
@@ -222,7 +222,7 @@ describe('a trigger that fires again', () => {
     const options = { ...OPTIONS, pageSize: 2 };
     const tokens = await registerDevices(5);
     const id = await publishAlert(server);
-    const requests = await scriptGateway((count) => (count === 1 ? { invalidTokens: [] } : 503));
+    const requests = await startGatewayStub((count) => (count === 1 ? { invalidTokens: [] } : 503));
     await expect(deliverAlert(id, 'orange', options)).rejects.toThrow('status 503');
     Object.assign(server.context.environment, gateway.settings);
 
@@ -237,7 +237,7 @@ describe('a failing gateway', () => {
     'retries with the same idempotency key after %j',
     async (failure) => {
       await registerDevices(1);
-      const requests = await scriptGateway((count) =>
+      const requests = await startGatewayStub((count) =>
         count === 1 ? failure : { invalidTokens: [] },
       );
 
@@ -249,7 +249,7 @@ describe('a failing gateway', () => {
 
   it('retries only the tokens that the gateway asks for', async () => {
     await registerDevices(2);
-    const requests = await scriptGateway((count, tokens) => ({
+    const requests = await startGatewayStub((count, tokens) => ({
       invalidTokens: [],
       retryTokens: count === 1 ? [tokens[0]] : [],
     }));
@@ -261,7 +261,7 @@ describe('a failing gateway', () => {
 
   it('uses a new idempotency key for each retry that the gateway asks for', async () => {
     await registerDevices(1);
-    const requests = await scriptGateway((_count, tokens) => ({
+    const requests = await startGatewayStub((_count, tokens) => ({
       invalidTokens: [],
       retryTokens: tokens,
     }));
@@ -273,7 +273,7 @@ describe('a failing gateway', () => {
 
   it('completes despite a token that always fails, and counts it', async () => {
     const [failingToken] = await registerDevices(5);
-    await scriptGateway(() => ({ invalidTokens: [], retryTokens: [failingToken] }));
+    await startGatewayStub(() => ({ invalidTokens: [], retryTokens: [failingToken] }));
 
     await deliverAlert(await publishAlert(server));
 

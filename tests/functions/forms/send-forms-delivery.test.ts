@@ -72,13 +72,13 @@ describe('SMTP failures', () => {
     [450, '4.2.0 Try again later'],
     [530, 'Authentication required'],
     [554, '5.7.1 Relay access denied'],
-  ])('does not blame the address for the reply %i %s', async (code, text) => {
+  ])('does not report the reply %i %s as a refused recipient', async (code, text) => {
     const server = await startMailingServer();
     server.smtp.recipientReply = { code, text };
     await server.sendForms().expect(503);
   });
 
-  it('leaves the app time to wait for one SMTP timeout and then another', () => {
+  it('keeps the app’s timeout above two SMTP timeouts', () => {
     expect(2 * MAX_SMTP_TIMEOUT_MS).toBeLessThan(SEND_FORMS_TIMEOUT_MS);
   });
 });
@@ -137,7 +137,7 @@ describe('attempts with one Idempotency-Key', () => {
     expect(server.smtp.messages).toHaveLength(1);
   });
 
-  it('deliver no duplicate when the first process died before recording its outcome', async () => {
+  it('deliver no duplicate when the first process terminated before recording its outcome', async () => {
     const server = await startMailingServer();
     await server.sendForms({}, KEY);
     const [record] = await server.context.firestore.collection(DELIVERY_COLLECTION).listDocuments();
@@ -220,7 +220,7 @@ describe('limits', () => {
     await server.sendForms({ email: 'ines@example.org' }, headers).expect(429);
   });
 
-  it('are not used up by an SMTP outage', async () => {
+  it('are not consumed by an SMTP outage', async () => {
     const server = await startMailingServer({
       FORMS_EMAIL_RECIPIENT_LIMIT: '1',
       FORMS_EMAIL_NETWORK_LIMIT: '1',
@@ -232,7 +232,7 @@ describe('limits', () => {
     await server.sendForms().expect(200);
   });
 
-  it('are used up by a refused recipient', async () => {
+  it('are consumed by a refused recipient', async () => {
     const server = await startMailingServer({ FORMS_EMAIL_NETWORK_LIMIT: '1' });
     await server.sendForms(REFUSED).expect(400);
     await server.sendForms().expect(429);

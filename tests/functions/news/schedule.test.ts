@@ -31,8 +31,8 @@ beforeEach(async () => {
 });
 
 const listSources = () => server.runOperator('news', 'list-sources');
-const listNational = () => server.runOperator('news', 'list', '--scope', 'national');
-const listIsere = () =>
+const listNationalArticles = () => server.runOperator('news', 'list', '--scope', 'national');
+const listIsereArticles = () =>
   server.runOperator('news', 'list', '--scope', 'department', '--department', '38');
 
 it('is scheduled every 10 minutes', () => {
@@ -41,13 +41,13 @@ it('is scheduled every 10 minutes', () => {
 
 it('imports the national feed', async () => {
   await refreshSources(server.context);
-  expect(await listNational()).toMatch(/Campagne$/);
+  expect(await listNationalArticles()).toMatch(/Campagne$/);
 });
 
 it('imports the feed that a department’s newsFeedId names', async () => {
   await server.runOperator('departments', 'update', '38', '--news-feed-id', 'ministry');
   await refreshSources(server.context);
-  expect(await listIsere()).toMatch(/Campagne$/);
+  expect(await listIsereArticles()).toMatch(/Campagne$/);
 });
 
 it('does not request the feed of an inactive department', async () => {
@@ -106,11 +106,11 @@ describe.each([
   });
 
   it('retains its articles', async () => {
-    expect(await listNational()).toMatch(/Campagne$/);
+    expect(await listNationalArticles()).toMatch(/Campagne$/);
   });
 
   it('does not stop the other sources', async () => {
-    expect(await listIsere()).toMatch(/Isère, corrigé$/);
+    expect(await listIsereArticles()).toMatch(/Isère, corrigé$/);
   });
 
   it('is listed with its last success and its error', async () => {
@@ -144,5 +144,5 @@ it.each([
 
 it('imports a URL from the command line', async () => {
   await server.runOperator('news', 'import', '--scope', 'national', `${site.url}/national`);
-  expect(await listNational()).toMatch(/Campagne$/);
+  expect(await listNationalArticles()).toMatch(/Campagne$/);
 });

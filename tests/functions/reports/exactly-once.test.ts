@@ -20,18 +20,20 @@ const PHOTO_PATH = 'reports/photo.jpg';
 /** Above the hourly quota, so that the server's own 429 occurs too. */
 const MAX_REPORT_COUNT = 7;
 
-const failWith = (kind, details?) => Promise.reject(new ApiError(kind, 'Injected fault', details));
+const rejectWithApiError = (kind, details?) =>
+  Promise.reject(new ApiError(kind, 'Injected fault', details));
 
 /** Each takes the real request, and the function that kills the app. */
 const FAULTS = {
   none: (send) => send(),
-  timeoutBeforeDelivery: () => failWith('timeout'),
-  unavailable: () => failWith('http', { status: 503 }),
-  rateLimited: () => failWith('http', { status: 429, retryAfterSeconds: 120 }),
-  lostResponse: (send) => send().then(() => failWith('timeout')),
-  gatewayErrorAfterDelivery: (send) => send().then(() => failWith('http', { status: 502 })),
+  timeoutBeforeDelivery: () => rejectWithApiError('timeout'),
+  unavailable: () => rejectWithApiError('http', { status: 503 }),
+  rateLimited: () => rejectWithApiError('http', { status: 429, retryAfterSeconds: 120 }),
+  lostResponse: (send) => send().then(() => rejectWithApiError('timeout')),
+  gatewayErrorAfterDelivery: (send) =>
+    send().then(() => rejectWithApiError('http', { status: 502 })),
   duplicatedRequest: async (send) => (await Promise.all([send(), send()]))[0],
-  killBeforeDelivery: (_send, kill) => kill().then(() => failWith('aborted')),
+  killBeforeDelivery: (_send, kill) => kill().then(() => rejectWithApiError('aborted')),
   killAfterDelivery: (send, kill) => send().finally(kill),
 };
 
@@ -49,10 +51,10 @@ async function deliverReports(server, token, photoFlags, faultNames) {
         FAULTS[remainingFaults.shift() ?? 'none'](() => api.requestJson(...parameters), app.kill),
     };
   }
-  const launch = () =>
+  const launchFaultySender = () =>
     launchSender(directory, createFaultyApi, { getNow: () => server.context.getNow().getTime() });
 
-  app = await launch();
+  app = await launchFaultySender();
   await app.services.documentFiles.write(PHOTO_PATH, JPEG_BYTES);
   for (const hasPhoto of photoFlags) {
     await enqueueReport(app.database, createNewReport({ photoPath: hasPhoto ? PHOTO_PATH : null }));
@@ -60,7 +62,7 @@ async function deliverReports(server, token, photoFlags, faultNames) {
   while ((await countUnsentReports(app.database)) > 0) {
     await app.sendQueue();
     server.advanceClock(HOUR_MS / 4);
-    if (app.signal.aborted) app = await launch();
+    if (app.signal.aborted) app = await launchFaultySender();
   }
   const reports = await listLatestReports(app.database, MAX_REPORT_COUNT);
   await app.kill();

@@ -95,12 +95,12 @@ describe('duty mail', () => {
     expect(smtp.messages).toMatchObject([{ to: 'duty@savoie.example' }]);
   });
 
-  describe('with a cap of one mail an hour', () => {
+  describe('with a limit of one mail an hour', () => {
     beforeEach(() => {
       server.context.environment.REPORT_MAILS_PER_HOUR = '1';
     });
 
-    it('holds the second mail back', async () => {
+    it('postpones the second mail', async () => {
       await mailNewReport();
       await mailNewReport();
       await runScheduleAfter(MAIL_LEASE_MS);
@@ -132,11 +132,11 @@ describe('duty mail', () => {
 });
 
 describe('operator reports', () => {
-  const runReports = (...args) => server.runOperator('reports', ...args);
+  const runReportCommand = (...args) => server.runOperator('reports', ...args);
   const COMMANDS = {
-    forward: (serverId) => runReports('forward', serverId, '--to', 'Service des routes'),
-    close: (serverId) => runReports('close', serverId),
-    reject: (serverId) => runReports('reject', serverId),
+    forward: (serverId) => runReportCommand('forward', serverId, '--to', 'Service des routes'),
+    close: (serverId) => runReportCommand('close', serverId),
+    reject: (serverId) => runReportCommand('reject', serverId),
   };
 
   beforeEach(async () => {
@@ -147,7 +147,7 @@ describe('operator reports', () => {
     const overdueId = await server.addReport();
     server.advanceClock(25 * HOUR_MS);
     const recentId = await server.addReport();
-    expect((await runReports('list')).split('\n')).toEqual([
+    expect((await runReportCommand('list')).split('\n')).toEqual([
       expect.stringMatching(`^${overdueId} +38 +received OVERDUE`),
       expect.stringMatching(`^${recentId} +38 +received +due`),
     ]);
@@ -155,32 +155,32 @@ describe('operator reports', () => {
 
   it('omits resolved reports from the list', async () => {
     await COMMANDS.close(await server.addReport());
-    expect(await runReports('list')).toBe('No reports');
+    expect(await runReportCommand('list')).toBe('No reports');
   });
 
   it('includes resolved reports with --all', async () => {
     await COMMANDS.close(await server.addReport());
-    expect(await runReports('list', '--all')).toContain('closed');
+    expect(await runReportCommand('list', '--all')).toContain('closed');
   });
 
   it('filters the list by department', async () => {
     await server.addReport();
-    expect(await runReports('list', '--department', '73')).toBe('No reports');
+    expect(await runReportCommand('list', '--department', '73')).toBe('No reports');
   });
 
   it('shows a report without its control characters', async () => {
     const serverId = await server.addReport({ description: 'Arbre tombé\u001B[2J sur la route' });
-    expect(await runReports('show', serverId)).toContain('Arbre tombé [2J sur la route');
+    expect(await runReportCommand('show', serverId)).toContain('Arbre tombé [2J sur la route');
   });
 
   it('writes the photo to a file', async () => {
     const photoPath = path.join(createTemporaryDirectory(), 'photo.jpg');
-    await runReports('show', await server.addReport({ photoBase64 }), '--photo', photoPath);
+    await runReportCommand('show', await server.addReport({ photoBase64 }), '--photo', photoPath);
     expect(readFileSync(photoPath)).toEqual(JPEG_BYTES);
   });
 
   it('refuses an unknown id', async () => {
-    await expect(runReports('close', 'abc')).rejects.toThrow('Report ABC does not exist');
+    await expect(runReportCommand('close', 'abc')).rejects.toThrow('Report ABC does not exist');
   });
 
   it('tells the owner where a report was forwarded', async () => {
@@ -191,7 +191,7 @@ describe('operator reports', () => {
   });
 
   it('tells the owner why a report was rejected', async () => {
-    await runReports('reject', await server.addReport(), '--reason', 'Terrain privé.');
+    await runReportCommand('reject', await server.addReport(), '--reason', 'Terrain privé.');
     expect((await server.getReports()).body).toMatchObject([
       { status: 'rejected', resolutionNote: 'Terrain privé.', resolvedAt: START_TIME },
     ]);

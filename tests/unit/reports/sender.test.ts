@@ -136,7 +136,7 @@ describe('after a Retry-After of ten minutes', () => {
     requestJson.mockClear();
   });
 
-  it('holds back a newer report too', async () => {
+  it('also postpones a newer report', async () => {
     await addReport();
     await app.sendQueue();
     expect(requestJson).not.toHaveBeenCalled();
@@ -181,7 +181,7 @@ describe('status sync', () => {
     expect((await getReport(localId)).status).toBe('forwarded');
   });
 
-  it('stops asking about a closed report', async () => {
+  it('stops polling a closed report', async () => {
     const localId = await addReport();
     await app.sendQueue();
     await syncStatus(localId, 'closed');
@@ -190,7 +190,7 @@ describe('status sync', () => {
     expect(requestJson).not.toHaveBeenCalled();
   });
 
-  it('asks about 51 open reports in two requests', async () => {
+  it('polls 51 open reports in two requests', async () => {
     for (let index = 0; index < 51; index += 1) await addReport();
     await app.sendQueue();
     requestJson.mockClear().mockResolvedValue([]);

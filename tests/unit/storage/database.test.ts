@@ -56,7 +56,7 @@ it('rejects a write after closing', async () => {
   await expect(database.execute('DELETE FROM notes')).rejects.toThrow('The session is closed');
 });
 
-it('takes a tick back when it cannot be saved', async () => {
+it('reverts a checked item when it cannot be saved', async () => {
   const database = await openDatabase(createDriver());
   const store = await createChecklistStore(database);
   await store.getState().updateChecklist('sample', { doneDocs: ['photo'] });

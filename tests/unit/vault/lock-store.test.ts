@@ -9,7 +9,7 @@ async function createUnlockedStore(platform = 'android') {
 }
 
 /** Emits what Android does while a picker or prompt is in front of the app. */
-function leaveAndReturn(store, durationMs = 0) {
+function suspendAndResumeApp(store, durationMs = 0) {
   store.getState().handleAppStateChange('background');
   jest.advanceTimersByTime(durationMs);
   store.getState().handleAppStateChange('active');
@@ -38,7 +38,7 @@ it('stays unlocked while the app is only inactive', async () => {
 it('stays unlocked behind its own system UI', async () => {
   const store = await createUnlockedStore();
 
-  await store.getState().runSystemUi(async () => leaveAndReturn(store, SYSTEM_UI_TIMEOUT_MS));
+  await store.getState().runSystemUi(async () => suspendAndResumeApp(store, SYSTEM_UI_TIMEOUT_MS));
 
   expect(store.getState().isUnlocked).toBe(true);
 });
@@ -46,7 +46,7 @@ it('stays unlocked behind its own system UI', async () => {
 it('locks on iOS if the resident leaves while its own system UI is open', async () => {
   const store = await createUnlockedStore('ios');
 
-  await store.getState().runSystemUi(async () => leaveAndReturn(store));
+  await store.getState().runSystemUi(async () => suspendAndResumeApp(store));
 
   expect(store.getState().isUnlocked).toBe(false);
 });
@@ -54,7 +54,9 @@ it('locks on iOS if the resident leaves while its own system UI is open', async 
 it('locks if its own system UI exceeds the timeout', async () => {
   const store = await createUnlockedStore();
 
-  await store.getState().runSystemUi(async () => leaveAndReturn(store, SYSTEM_UI_TIMEOUT_MS + 1));
+  await store
+    .getState()
+    .runSystemUi(async () => suspendAndResumeApp(store, SYSTEM_UI_TIMEOUT_MS + 1));
 
   expect(store.getState().isUnlocked).toBe(false);
 });
@@ -65,7 +67,7 @@ it('ends the exemption when its system UI fails', async () => {
     store.getState().runSystemUi(() => Promise.reject(new Error('Failed'))),
   ).rejects.toThrow();
 
-  leaveAndReturn(store);
+  suspendAndResumeApp(store);
 
   expect(store.getState().isUnlocked).toBe(false);
 });
@@ -74,7 +76,7 @@ it('does not count the return from a cancelled passcode prompt as a resume', asy
   const store = createLockStore(
     {
       async authenticate() {
-        leaveAndReturn(store);
+        suspendAndResumeApp(store);
         return 'cancelled';
       },
     },

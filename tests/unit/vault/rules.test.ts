@@ -38,14 +38,14 @@ function buildRecord(expiresOn, fields = {}) {
 
 describe('calendar dates', () => {
   it('round-trips a date through local noon', () => {
-    const roundTrips = (date) => getCalendarDate(createLocalDate(date, 12)) === date;
-    fc.assert(fc.property(calendarDates, roundTrips), SEED);
+    const isDatePreserved = (date) => getCalendarDate(createLocalDate(date, 12)) === date;
+    fc.assert(fc.property(calendarDates, isDatePreserved), SEED);
   });
 
   it('counts whole days across daylight saving changes', () => {
-    const countsDays = (now, dayCount) =>
+    const isDayCountExact = (now, dayCount) =>
       countDaysUntil(addDays(getCalendarDate(now), dayCount), now) === dayCount;
-    fc.assert(fc.property(instants, fc.integer({ min: -800, max: 800 }), countsDays), SEED);
+    fc.assert(fc.property(instants, fc.integer({ min: -800, max: 800 }), isDayCountExact), SEED);
   });
 
   it('clamps to the end of a shorter month', () => {

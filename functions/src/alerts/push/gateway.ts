@@ -1,5 +1,5 @@
 import type { PushDevice } from '@parvis/contract/alerts/push';
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
 import { secureUrlSchema } from '../../shared/addresses';
 import { computeSha256 } from '../../shared/hash';
@@ -67,7 +67,7 @@ export async function sendBatch(
   let responseCount = 0;
 
   for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT && pendingDevices.length > 0; attempt += 1) {
-    if (attempt > 1) await delay(retryDelayMs * 2 ** (attempt - 2));
+    if (attempt > 1) await sleep(retryDelayMs * 2 ** (attempt - 2));
     // A request without a response keeps its key, also in a later invocation.
     const tokens = pendingDevices.map(({ token }) => token);
     const idempotencyKey = computeSha256([deliveryId, responseCount, ...tokens].join(' '));

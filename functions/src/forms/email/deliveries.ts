@@ -11,7 +11,7 @@ export const DELIVERY_COLLECTION = 'formDeliveries';
 
 const DELIVERY_RETENTION_MS = 24 * HOUR_MS;
 const POLL_INTERVAL_MS = 200;
-/** An attempt that is still `sending` after this long has lost its process. */
+/** After this timeout, the process of an attempt that is still `sending` has terminated. */
 const ATTEMPT_TIMEOUT_MS = MAX_SMTP_TIMEOUT_MS + 3000;
 
 export type DeliveryOutcome = 'sent' | MailError['kind'];

@@ -8,7 +8,7 @@ import { readDirectoryRecords } from './read-records';
 interface ImportOptions {
   departmentCode: string;
   source: string;
-  /** Deletes the stored offices that this import does not bring. */
+  /** Deletes the stored offices that are absent from this import. */
   prune: boolean;
 }
 

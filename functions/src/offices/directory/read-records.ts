@@ -32,8 +32,9 @@ async function readPage(source: string): Promise<DirectoryRecords> {
     throw new Error(`Cannot read ${name} as JSON: ${(error as Error).message}`, { cause: error });
   }
   const page = pageSchema.safeParse(json).data;
-  if (!page)
+  if (!page) {
     throw new Error(`${name} is not of the form {"total_count": number, "results": [records]}`);
+  }
   return { records: page.results, totalCount: page.total_count ?? page.results.length };
 }
 

@@ -24,7 +24,7 @@ function createListSchema<Item>(itemSchema: ZodType<Item>): ZodType<Item[]> {
   }, z.array(itemSchema));
 }
 
-/** A malformed list reads as null, for a detail that an office can do without. */
+/** A malformed list reads as null, for an optional detail of an office. */
 function createLenientListSchema<Item>(itemSchema: ZodType<Item>): ZodType<Item[] | null> {
   return createListSchema(itemSchema).or(z.null()).catch(null);
 }
