@@ -43,6 +43,16 @@ function listRateLimits(context: ServerContext, { ownerId, network }: Client): R
   ];
 }
 
+/** Firestore refuses a string with a lone surrogate, such as half of a truncated emoji. */
+function replaceLoneSurrogates(submission: ReportSubmission): ReportSubmission {
+  const { description, address } = submission;
+  return {
+    ...submission,
+    description: description.toWellFormed(),
+    address: address && address.toWellFormed(),
+  };
+}
+
 function replayAcceptance(snapshot: DocumentSnapshot, client: Client): Acceptance {
   const { serverId, ownerId, receivedAt } = snapshot.data() as ReportRecord;
   if (ownerId !== client.ownerId) {
@@ -89,8 +99,9 @@ function commitReport(
 export async function acceptReport(
   context: ServerContext,
   client: Client,
-  { photoBase64, ...submission }: ReportSubmission,
+  input: ReportSubmission,
 ): Promise<Acceptance> {
+  const { photoBase64, ...submission } = replaceLoneSurrogates(input);
   const photo = photoBase64 === null ? null : decodePhoto(photoBase64);
   const serverId = computeServerId(client.ownerId, submission.localId);
   const reference = getReportReference(context, serverId);

@@ -41,6 +41,11 @@ describe('submission', () => {
     expect((await server.getReports()).body[0].address).toBe('12 place de Verdun');
   });
 
+  it.each(['description', 'address'])('replaces a lone surrogate in the %s', async (field) => {
+    await server.addReport({ [field]: 'Route du col \uD83C' });
+    expect((await server.getReports()).body[0][field]).toMatch(/^Route du col \uFFFD+$/);
+  });
+
   it.each([
     ['description', { description: '  court     ' }],
     ['description', { description: 'a'.repeat(501) }],
