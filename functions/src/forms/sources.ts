@@ -3,7 +3,8 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
 import { secureBaseUrlSchema } from '../shared/addresses';
-import { readResponseBody, readSource } from '../shared/read-source';
+import { downloadUrl } from '../shared/download';
+import { readSource } from '../shared/read-source';
 import { readSettings, type Environment } from '../shared/settings';
 
 /** A form is stored in one commit, which the Firestore emulator limits to 4 MiB. */
@@ -50,10 +51,12 @@ export function openOfficialSource(environment: Environment): FormSource {
     skippedFilenames: [],
     async readForm({ code, version }) {
       const url = `${FORM_SOURCE_URL}/cerfa_${code}.do`;
-      const response = await fetch(url, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) });
+      const response = await downloadUrl(url, {
+        maxByteCount: MAX_FORM_BYTE_COUNT,
+        timeoutMs: DOWNLOAD_TIMEOUT_MS,
+        acceptedStatuses: [404],
+      });
       if (response.status === 404) return null;
-      if (!response.ok) throw new Error(`${url} returned status ${response.status}`);
-      const bytes = await readResponseBody(response, MAX_FORM_BYTE_COUNT);
       // The address always serves the latest version, which only the filename reveals.
       const servedVersion = response.headers
         .get('Content-Disposition')
@@ -61,7 +64,7 @@ export function openOfficialSource(environment: Environment): FormSource {
       if (servedVersion && servedVersion !== version) {
         throw new Error(`${url} serves version ${servedVersion}; the procedures name ${version}`);
       }
-      return bytes;
+      return response.bytes;
     },
   };
 }

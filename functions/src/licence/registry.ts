@@ -9,7 +9,7 @@ import { z, type ZodType } from 'zod';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import { secureBaseUrlSchema } from '../shared/addresses';
-import { readResponseBody } from '../shared/read-source';
+import { readResponseBody } from '../shared/download';
 import { positiveIntegerSchema, readSettings } from '../shared/settings';
 import type { Identity } from './identity-provider';
 

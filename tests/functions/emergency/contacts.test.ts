@@ -2,6 +2,7 @@ import { emergencyContactListSchema } from '@parvis/contract/emergency/schema';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { loadSampleData } from '../../../dev/sample-data/emergency';
+import { startApiStub } from '../../support/api-stub';
 import { startServer } from '../../support/server';
 import { createTemporaryDirectory } from '../../support/temporary-directory';
 
@@ -50,6 +51,15 @@ it.each([
   const server = await startServer();
   await importFile(server, encodeText(`${HEADER}\nfire,Caserne d’Échirolles,,,45.14,5.7`));
   expect(await listNames(server)).toEqual(['Caserne d’Échirolles']);
+});
+
+it('names the URL of a source whose connection closes', async () => {
+  const server = await startServer();
+  const site = await startApiStub({ 'GET /centres.csv': (request) => request.socket.destroy() });
+  const url = `${site.url}/centres.csv`;
+  await expect(server.runOperator('contacts', 'import', '--department', '38', url)).rejects.toThrow(
+    `${url} is unreachable`,
+  );
 });
 
 it('serves no centre of another department', async () => {

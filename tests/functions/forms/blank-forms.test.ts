@@ -145,6 +145,13 @@ describe('forms import from FORM_SOURCE_URL', () => {
     );
   });
 
+  it('names the URL of a download whose connection closes', async () => {
+    const server = await startServerWithSource((request) => request.socket.destroy());
+    await expect(server.runOperator('forms', 'import')).rejects.toThrow(
+      'cerfa_13750.do is unreachable',
+    );
+  });
+
   it('reports the status of a failed download', async () => {
     const server = await startServerWithSource((_request, response) => response.sendStatus(502));
     await expect(server.runOperator('forms', 'import')).rejects.toThrow('returned status 502');

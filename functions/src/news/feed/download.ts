@@ -1,4 +1,4 @@
-import { readResponseBody } from '../../shared/read-source';
+import { downloadUrl } from '../../shared/download';
 import type { FeedDocument } from './parse-articles';
 
 export const MAX_FEED_BYTE_COUNT = 5_000_000;
@@ -21,36 +21,7 @@ export interface FeedDownload extends FeedDocument {
 
 interface DownloadOptions {
   validators?: Validators;
-  /** Covers the whole exchange, the body included. */
   timeoutMs?: number;
-}
-
-async function requestFeed(
-  url: string,
-  signal: AbortSignal,
-  validators?: Validators,
-): Promise<FeedDownload | null> {
-  const headers = new Headers(REQUEST_HEADERS);
-  if (validators?.etag) headers.set('If-None-Match', validators.etag);
-  if (validators?.lastModified) headers.set('If-Modified-Since', validators.lastModified);
-  // Otherwise `fetch` adds `no-cache` to a conditional request, and some servers never send 304.
-  headers.set('Cache-Control', 'max-age=0');
-
-  const response = await fetch(url, { headers, signal });
-  if (response.status === 304) return null;
-  if (!response.ok) {
-    await response.body?.cancel();
-    throw new Error(`${url} returned status ${response.status}`);
-  }
-  return {
-    bytes: await readResponseBody(response, MAX_FEED_BYTE_COUNT),
-    url: response.url,
-    charset: response.headers.get('Content-Type')?.match(/charset="?([\w-]+)/i)?.[1],
-    validators: {
-      etag: response.headers.get('ETag'),
-      lastModified: response.headers.get('Last-Modified'),
-    },
-  };
 }
 
 /** Returns null if the feed still matches `validators`. */
@@ -58,13 +29,26 @@ export async function downloadFeed(
   url: string,
   { validators, timeoutMs = FEED_TIMEOUT_MS }: DownloadOptions = {},
 ): Promise<FeedDownload | null> {
-  const signal = AbortSignal.timeout(timeoutMs);
-  try {
-    return await requestFeed(url, signal, validators);
-  } catch (error) {
-    if (signal.aborted) throw new Error(`${url} timed out after ${timeoutMs} ms`, { cause: error });
-    // `fetch` reports every network failure as "fetch failed", with the reason in `cause`.
-    const { cause } = error as { cause?: Error };
-    throw cause ? new Error(`${url} is unreachable: ${cause.message}`, { cause }) : error;
-  }
+  const headers = new Headers(REQUEST_HEADERS);
+  if (validators?.etag) headers.set('If-None-Match', validators.etag);
+  if (validators?.lastModified) headers.set('If-Modified-Since', validators.lastModified);
+  // Otherwise `fetch` adds `no-cache` to a conditional request, and some servers never send 304.
+  headers.set('Cache-Control', 'max-age=0');
+
+  const response = await downloadUrl(url, {
+    maxByteCount: MAX_FEED_BYTE_COUNT,
+    timeoutMs,
+    headers,
+    acceptedStatuses: [304],
+  });
+  if (response.status === 304) return null;
+  return {
+    bytes: response.bytes,
+    url: response.url,
+    charset: response.headers.get('Content-Type')?.match(/charset="?([\w-]+)/i)?.[1],
+    validators: {
+      etag: response.headers.get('ETag'),
+      lastModified: response.headers.get('Last-Modified'),
+    },
+  };
 }
