@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { departmentCodeSchema } from '../departments';
-import { instantSchema, textSchema, webUrlSchema } from '../primitives';
+import { instantSchema, offsetInstantSchema, textSchema, webUrlSchema } from '../primitives';
 import { NATIONAL_CHANNEL, NEWS_SCOPES } from './channel';
 
 const DEFAULT_PAGE_SIZE = 50;
@@ -30,16 +30,11 @@ export const newsChannelSchema = z
   ])
   .transform((query) => (query.scope === 'national' ? NATIONAL_CHANNEL : query.departmentCode));
 
-/** An ISO 8601 instant with any offset, normalised so that text order is time order. */
-export const normalizedInstantSchema = z.iso
-  .datetime({ offset: true })
-  .transform((instant) => new Date(instant).toISOString());
-
 /** `before` and `beforeId` are the `publishedAt` and `id` of the previous page's last article. */
 export const newsPageQuerySchema = z
   .object({
     limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
-    before: normalizedInstantSchema.optional(),
+    before: offsetInstantSchema.optional(),
     beforeId: articleIdSchema.optional(),
   })
   .refine(({ before, beforeId }) => before || !beforeId, {

@@ -27,6 +27,13 @@ it('refuses to activate a department that does not exist', async () => {
   );
 });
 
+it('refuses an update without an option', async () => {
+  const server = await startServer();
+  await expect(server.runOperator('departments', 'update', '38')).rejects.toThrow(
+    'Expected at least one option',
+  );
+});
+
 it('does not serve the duty address', async () => {
   const server = await startServer();
   await server.runOperator('departments', 'update', '38', '--duty-email', 'duty@isere.example');

@@ -5,9 +5,9 @@ import {
 } from '@parvis/contract/alerts/constants';
 import { getAlertPhase } from '@parvis/contract/alerts/rules';
 import { alertIdSchema } from '@parvis/contract/alerts/schema';
-import { departmentCodeSchema } from '@parvis/contract/departments';
 import type { Command } from 'commander';
 import type { CommandContext } from '../cli/command-context';
+import { parseDepartmentCode } from '../cli/options';
 import { getDepartment } from '../departments/repository';
 import { parseInput } from '../http/errors';
 import { alertChangesSchema, newAlertSchema } from './input';
@@ -71,7 +71,6 @@ async function printResult(
 }
 
 async function printAlerts(context: CommandContext, departmentCode: string): Promise<void> {
-  await getDepartment(context, departmentCode);
   for (const alert of await listAlerts(context, departmentCode)) {
     const phase = getAlertPhase(alert, context.getNow());
     context.printLine(`${alert.id} ${phase} ${alert.severity} ${alert.category}: ${alert.title}`);
@@ -116,6 +115,6 @@ export function registerAlertCommands(program: Command, context: CommandContext)
     .description('list the alerts of a department, with the progress of their pushes')
     .requiredOption('--department <code>', 'the department')
     .action(({ department }: { department: string }) =>
-      printAlerts(context, parseInput(departmentCodeSchema, department)),
+      printAlerts(context, parseDepartmentCode(department)),
     );
 }

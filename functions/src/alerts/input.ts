@@ -4,15 +4,9 @@ import {
   ALERT_SEVERITIES,
 } from '@parvis/contract/alerts/constants';
 import { departmentCodeSchema } from '@parvis/contract/departments';
-import { textSchema } from '@parvis/contract/primitives';
+import { offsetInstantSchema, textSchema } from '@parvis/contract/primitives';
 import { z } from 'zod';
-
-/** The offset is required: the operator's computer may not be in the department's time zone. */
-const offsetInstantSchema = z
-  .union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })], {
-    error: 'Expected a time with its offset, such as 2027-01-11T18:00+01:00',
-  })
-  .transform((value) => new Date(value).toISOString());
+import { allowNone } from '../cli/options';
 
 const contentSchema = z.object({
   category: z.enum(ALERT_CATEGORIES),
@@ -22,6 +16,7 @@ const contentSchema = z.object({
   body: textSchema.max(2000),
   area: textSchema.max(120),
   advice: z.array(textSchema.max(200)).max(8).optional(),
+  // The offset is required: the operator's computer may not be in the department's time zone.
   startsAt: offsetInstantSchema.optional(),
   endsAt: offsetInstantSchema.optional(),
 });
@@ -32,9 +27,7 @@ export const newAlertSchema = contentSchema.extend({ department: departmentCodeS
 export const alertChangesSchema = contentSchema
   .omit({ category: true })
   .partial()
-  .extend({
-    endsAt: z.union([z.literal('none').transform(() => null), offsetInstantSchema]).optional(),
-  })
+  .extend({ endsAt: allowNone(offsetInstantSchema).optional() })
   .refine((changes) => Object.keys(changes).length > 0, 'Expected at least one change');
 
 export type NewAlert = z.infer<typeof newAlertSchema>;

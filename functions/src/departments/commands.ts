@@ -1,9 +1,9 @@
-import { departmentCodeSchema } from '@parvis/contract/departments';
 import { emailSchema } from '@parvis/contract/email';
 import { textSchema, webUrlSchema } from '@parvis/contract/primitives';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import type { CommandContext } from '../cli/command-context';
+import { parseDepartmentCode } from '../cli/options';
 import { parseInput } from '../http/errors';
 import {
   getDepartment,
@@ -12,11 +12,13 @@ import {
   type DepartmentRecord,
 } from './repository';
 
-const changesSchema = z.object({
-  websiteUrl: webUrlSchema.optional(),
-  newsFeedId: textSchema.optional(),
-  dutyEmail: emailSchema.optional(),
-});
+const changesSchema = z
+  .object({
+    websiteUrl: webUrlSchema.optional(),
+    newsFeedId: textSchema.optional(),
+    dutyEmail: emailSchema.optional(),
+  })
+  .refine((changes) => Object.keys(changes).length > 0, 'Expected at least one option');
 
 function formatDepartment(department: DepartmentRecord): string {
   const { code, name, active, websiteUrl, newsFeedId, dutyEmail = 'not set' } = department;
@@ -26,7 +28,7 @@ function formatDepartment(department: DepartmentRecord): string {
 
 export function registerDepartmentCommands(program: Command, context: CommandContext): void {
   async function applyChanges(input: string, changes: Partial<DepartmentRecord>): Promise<void> {
-    const code = parseInput(departmentCodeSchema, input);
+    const code = parseDepartmentCode(input);
     await updateDepartment(context, code, changes);
     context.printLine(formatDepartment(await getDepartment(context, code)));
   }

@@ -10,7 +10,8 @@ export interface DepartmentRecord extends Department {
   dutyEmail?: string;
 }
 
-function requireBundledDepartment(code: string): Department {
+/** The department without the operator's changes. Throws a 404 for an unknown `code`. */
+export function requireBundledDepartment(code: string): Department {
   const department = DEPARTMENTS.find((candidate) => candidate.code === code);
   if (department) return department;
   throw new HttpError(404, 'unknown_department', `Department ${code} does not exist`, {

@@ -1,15 +1,10 @@
 import { NATIONAL_CHANNEL, NEWS_SCOPES, type NewsChannel } from '@parvis/contract/news/channel';
-import {
-  articleIdSchema,
-  newsChannelSchema,
-  newsPageQuerySchema,
-  normalizedInstantSchema,
-} from '@parvis/contract/news/schema';
-import { textSchema, webUrlSchema } from '@parvis/contract/primitives';
+import { articleIdSchema, newsPageQuerySchema } from '@parvis/contract/news/schema';
+import { offsetInstantSchema, textSchema, webUrlSchema } from '@parvis/contract/primitives';
 import { Option, type Command } from 'commander';
 import { z } from 'zod';
 import type { CommandContext } from '../cli/command-context';
-import { getDepartment } from '../departments/repository';
+import { parseDepartmentCode } from '../cli/options';
 import { parseInput } from '../http/errors';
 import { MAX_SUMMARY_LENGTH, MAX_TITLE_LENGTH } from './article';
 import type { ImportResult } from './import-feeds';
@@ -28,7 +23,7 @@ const publishOptionsSchema = z.object({
   summary: z.string().trim().max(MAX_SUMMARY_LENGTH).default(''),
   url: webUrlSchema,
   imageUrl: webUrlSchema.nullable().default(null),
-  publishedAt: normalizedInstantSchema.nullable().default(null),
+  publishedAt: offsetInstantSchema.nullable().default(null),
 });
 
 function addChannelOptions(command: Command): Command {
@@ -38,16 +33,11 @@ function addChannelOptions(command: Command): Command {
 }
 
 /** Accepts an inactive department, so that its list can be filled before it opens. */
-async function resolveChannel(
-  context: CommandContext,
-  { scope, department }: ChannelOptions,
-): Promise<NewsChannel> {
+function parseChannel({ scope, department }: ChannelOptions): NewsChannel {
   if ((scope === 'department') !== (department !== undefined)) {
     throw new Error('--department is required with --scope department, and invalid otherwise');
   }
-  const channel = parseInput(newsChannelSchema, { scope, departmentCode: department });
-  if (channel !== NATIONAL_CHANNEL) await getDepartment(context, channel);
-  return channel;
+  return scope === 'national' ? NATIONAL_CHANNEL : parseDepartmentCode(department);
 }
 
 function formatImportResult({ outcomes, problems }: ImportResult): string {
@@ -74,7 +64,7 @@ export function registerNewsCommands(program: Command, context: CommandContext):
   addChannelOptions(news.command('import <file-or-url>'))
     .description('import an RSS or Atom feed')
     .action(async (location: string, options: ChannelOptions) => {
-      const channel = await resolveChannel(context, options);
+      const channel = parseChannel(options);
       // Imported here, so that no other command evaluates the feed libraries.
       const { importFeed } = await import('./import-feeds');
       context.printLine(formatImportResult(await importFeed(context, channel, location)));
@@ -88,7 +78,7 @@ export function registerNewsCommands(program: Command, context: CommandContext):
     .option('--image-url <url>')
     .option('--published-at <instant>', 'ISO 8601 with an offset (default: now)')
     .action(async (options: ChannelOptions) => {
-      const channel = await resolveChannel(context, options);
+      const channel = parseChannel(options);
       const article = parseInput(publishOptionsSchema, options);
       const articleId = await publishArticle(context, channel, { ...article, key: article.url });
       context.printLine(`Published ${articleId}`);
@@ -107,7 +97,7 @@ export function registerNewsCommands(program: Command, context: CommandContext):
     .option('--limit <count>', 'at most 100')
     .option('--before <instant>', 'only older articles')
     .action(async (options: ChannelOptions) => {
-      const channel = await resolveChannel(context, options);
+      const channel = parseChannel(options);
       const page = parseInput(newsPageQuerySchema, options);
       for (const { id, publishedAt, title } of await listArticles(context, channel, page)) {
         context.printLine(`${id} ${publishedAt} ${title}`);

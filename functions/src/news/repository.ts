@@ -4,7 +4,7 @@ import {
   type NewsChannel,
 } from '@parvis/contract/news/channel';
 import type { NewsItem, NewsPageQuery } from '@parvis/contract/news/schema';
-import { DAY_MS } from '@parvis/contract/time';
+import { HOUR_MS } from '@parvis/contract/time';
 import {
   FieldPath,
   type CollectionReference,
@@ -20,7 +20,7 @@ export const NEWS_CHANNEL_COLLECTION = 'newsChannels';
 export const NEWS_ARTICLE_COLLECTION = 'newsArticles';
 
 const ARTICLES_PER_TRANSACTION = 250;
-const MAX_FUTURE_OFFSET_MS = DAY_MS;
+const MAX_FUTURE_OFFSET_HOURS = 24;
 
 type ArticleRecord = Omit<NewsItem, 'id' | 'scope'>;
 
@@ -48,11 +48,14 @@ function convertToNewsItem(snapshot: DocumentSnapshot): NewsItem {
   return { id: snapshot.id, scope, title, summary, imageUrl, publishedAt, url };
 }
 
+function isTooFarAhead(publishedAt: string, now: Date): boolean {
+  return Date.parse(publishedAt) > now.getTime() + MAX_FUTURE_OFFSET_HOURS * HOUR_MS;
+}
+
 /** `firstSeenAt` replaces a missing date, and a future one, which would pin the article first. */
 function createRecord(article: SourceArticle, firstSeenAt: string, now: Date): ArticleRecord {
   const { title, summary, imageUrl, publishedAt, url } = article;
-  const isDateUsable =
-    publishedAt !== null && Date.parse(publishedAt) <= now.getTime() + MAX_FUTURE_OFFSET_MS;
+  const isDateUsable = publishedAt !== null && !isTooFarAhead(publishedAt, now);
   return { title, summary, imageUrl, publishedAt: isDateUsable ? publishedAt : firstSeenAt, url };
 }
 
@@ -122,13 +125,17 @@ export async function saveArticles(
   return outcomes;
 }
 
-/** Unlike an import, this replaces a tombstone. Returns the article's id. */
+/** Unlike an import, this replaces a tombstone and refuses a future date. Returns the id. */
 export async function publishArticle(
   context: ServerContext,
   channel: NewsChannel,
   article: SourceArticle,
 ): Promise<string> {
   const now = context.getNow();
+  if (article.publishedAt !== null && isTooFarAhead(article.publishedAt, now)) {
+    const message = `publishedAt: Expected a time at most ${MAX_FUTURE_OFFSET_HOURS} hours ahead`;
+    throw new HttpError(400, 'invalid_request', message, { field: 'publishedAt' });
+  }
   const reference = getReference(context, createArticleId(channel, article.key));
   const firstSeenAt = (await reference.get()).get('publishedAt') ?? now.toISOString();
   await reference.set(createRecord(article, firstSeenAt, now));

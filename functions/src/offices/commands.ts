@@ -1,10 +1,9 @@
-import { departmentCodeSchema } from '@parvis/contract/departments';
 import { officeIdSchema } from '@parvis/contract/offices/schema';
 import { OFFICE_SERVICES } from '@parvis/contract/procedures/constants';
 import { matchesQuery } from '@parvis/contract/text';
 import type { Command } from 'commander';
 import type { CommandContext } from '../cli/command-context';
-import { getDepartment } from '../departments/repository';
+import { parseDepartmentCode } from '../cli/options';
 import { parseInput } from '../http/errors';
 import { importOffices } from './directory/import-offices';
 import { DIRECTORY_API_URL } from './directory/read-records';
@@ -23,10 +22,6 @@ function formatOffice({ id, name, services, waitMinutes, bookingUrl }: OfficeRec
 }
 
 export function registerOfficeCommands(program: Command, context: CommandContext): void {
-  async function resolveDepartmentCode(input: string): Promise<string> {
-    return (await getDepartment(context, parseInput(departmentCodeSchema, input))).code;
-  }
-
   async function applyOverrides(
     input: string,
     overrides: OfficeOverrides,
@@ -44,12 +39,8 @@ export function registerOfficeCommands(program: Command, context: CommandContext
     .argument('[file_or_url]', 'records in the format of the directory API', DIRECTORY_API_URL)
     .requiredOption('--department <code>', 'the department to import')
     .option('--prune', 'delete the offices that are absent from this import', false)
-    .action(async (source: string, { department, prune }: { department: string; prune: boolean }) =>
-      importOffices(context, {
-        departmentCode: await resolveDepartmentCode(department),
-        source,
-        prune,
-      }),
+    .action((source: string, { department, prune }: { department: string; prune: boolean }) =>
+      importOffices(context, { departmentCode: parseDepartmentCode(department), source, prune }),
     );
   offices
     .command('list')
@@ -57,7 +48,7 @@ export function registerOfficeCommands(program: Command, context: CommandContext
     .argument('[query]', 'words of the name or address', '')
     .requiredOption('--department <code>', 'the department to list')
     .action(async (query: string, { department }: { department: string }) => {
-      for (const office of await listOffices(context, await resolveDepartmentCode(department))) {
+      for (const office of await listOffices(context, parseDepartmentCode(department))) {
         const text = `${office.name} ${office.address}`;
         if (matchesQuery(text, query)) context.printLine(formatOffice(office));
       }

@@ -1,16 +1,12 @@
 import { textSchema, webUrlSchema } from '@parvis/contract/primitives';
 import { OFFICE_SERVICES } from '@parvis/contract/procedures/constants';
 import { z, type ZodType } from 'zod';
+import { allowNone } from '../cli/options';
 import { normalizePhone } from '../shared/phone';
 import { parseHours } from './hours';
 
 const MAX_WAIT_MINUTES = 600;
 const MAX_NOTE_LENGTH = 500;
-
-/** The word `none` gives null. */
-function allowNone<Value>(schema: ZodType<Value>): ZodType<Value | null> {
-  return z.preprocess((value) => (value === 'none' ? null : value), schema.nullable());
-}
 
 function createCommaListSchema<Item extends string>(items: readonly Item[]): ZodType<Item[]> {
   return z

@@ -1,10 +1,10 @@
-import { departmentCodeSchema } from '@parvis/contract/departments';
 import { textSchema } from '@parvis/contract/primitives';
 import { isOverdue, isResolved } from '@parvis/contract/reports/rules';
 import type { Command } from 'commander';
 import { writeFile } from 'node:fs/promises';
 import { z } from 'zod';
 import type { CommandContext } from '../cli/command-context';
+import { parseDepartmentCode } from '../cli/options';
 import { parseInput } from '../http/errors';
 import { changeStatus, type StatusChange } from './change-status';
 import { createMapUrl } from './duty-message';
@@ -17,7 +17,9 @@ const serverIdSchema = textSchema
   .toUpperCase()
   .regex(/^[0-9A-F]+$/, 'Expected a report id, as `reports list` prints it');
 const noteSchema = textSchema.max(300).nullable().default(null);
-const recipientSchema = z.object({ to: textSchema.max(120) });
+const forwardOptionsSchema = z.object({ to: textSchema.max(120) });
+const closeOptionsSchema = z.object({ note: noteSchema });
+const rejectOptionsSchema = z.object({ reason: noteSchema });
 
 /** A resident's text must not send control sequences to the operator's terminal. */
 function removeControlCharacters(text: string): string {
@@ -79,7 +81,8 @@ export function registerReportCommands(program: Command, context: CommandContext
     .option('--department <code>', 'only the reports of this department')
     .option('--all', 'include closed and rejected reports', false)
     .action(async (options: { department?: string; all: boolean }) => {
-      const departmentCode = parseInput(departmentCodeSchema.optional(), options.department);
+      const departmentCode =
+        options.department === undefined ? undefined : parseDepartmentCode(options.department);
       const records = await listReports(context, { departmentCode, includesResolved: options.all });
       if (records.length === 0) context.printLine('No reports');
       for (const report of records.sort(compareUrgency)) {
@@ -106,21 +109,27 @@ export function registerReportCommands(program: Command, context: CommandContext
     .action((id: string, options: unknown) =>
       applyChange(id, {
         status: 'forwarded',
-        forwardedTo: parseInput(recipientSchema, options).to,
+        forwardedTo: parseInput(forwardOptionsSchema, options).to,
       }),
     );
   reports
     .command('close <id>')
     .description('record that a report was handled')
     .option('--note <text>', 'a message that the resident sees')
-    .action((id: string, { note }: { note?: string }) =>
-      applyChange(id, { status: 'closed', resolutionNote: parseInput(noteSchema, note) }),
+    .action((id: string, options: unknown) =>
+      applyChange(id, {
+        status: 'closed',
+        resolutionNote: parseInput(closeOptionsSchema, options).note,
+      }),
     );
   reports
     .command('reject <id>')
     .description('record that a report will not be acted on')
     .option('--reason <text>', 'a message that the resident sees')
-    .action((id: string, { reason }: { reason?: string }) =>
-      applyChange(id, { status: 'rejected', resolutionNote: parseInput(noteSchema, reason) }),
+    .action((id: string, options: unknown) =>
+      applyChange(id, {
+        status: 'rejected',
+        resolutionNote: parseInput(rejectOptionsSchema, options).reason,
+      }),
     );
 }

@@ -182,6 +182,14 @@ describe('operator alerts update and end', () => {
     expect(output).toContain(expectedText);
   });
 
+  it('states the expected format of a malformed end', async () => {
+    const id = await publishAlert(server);
+
+    await expect(server.runOperator('alerts', 'update', id, '--ends-at=18:00')).rejects.toThrow(
+      'endsAt: Expected a time with its offset',
+    );
+  });
+
   it('refuses an update without a change', async () => {
     const id = await publishAlert(server);
 

@@ -195,6 +195,20 @@ describe('news publish and withdraw', () => {
     await expect(server.runOperator('news', 'publish', ...options)).rejects.toThrow('url');
   });
 
+  it('accepts a publication time without seconds', async () => {
+    const options = [...NATIONAL, ...ARTICLE_OPTIONS, '--published-at=2025-03-01T09:00+01:00'];
+    await server.runOperator('news', 'publish', ...options);
+    expect(await fetchNews()).toMatchObject([{ publishedAt: '2025-03-01T08:00:00.000Z' }]);
+  });
+
+  it('refuses a publication time more than a day ahead', async () => {
+    server.context.getNow = () => new Date('2027-01-11T08:00:00Z');
+    const options = [...NATIONAL, ...ARTICLE_OPTIONS, '--published-at=2027-01-18T08:00:00Z'];
+    await expect(server.runOperator('news', 'publish', ...options)).rejects.toThrow(
+      'publishedAt: Expected a time at most 24 hours ahead',
+    );
+  });
+
   it('does not restore a withdrawn article at the next import', async () => {
     await importItems([createRssItem()]);
     await server.runOperator('news', 'withdraw', await getNewestId());

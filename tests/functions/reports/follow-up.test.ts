@@ -168,6 +168,20 @@ describe('operator reports', () => {
     expect(await runReportCommand('list', '--department', '73')).toBe('No reports');
   });
 
+  it('refuses to list a department that does not exist', async () => {
+    await expect(runReportCommand('list', '--department', '99')).rejects.toThrow(
+      'Department 99 does not exist',
+    );
+  });
+
+  it.each([
+    ['close', 'note'],
+    ['reject', 'reason'],
+  ])('names the option when %s gets an oversized --%s', async (command, optionName) => {
+    const args = [command, await server.addReport(), `--${optionName}`, 'a'.repeat(301)];
+    await expect(runReportCommand(...args)).rejects.toThrow(`${optionName}: Too big`);
+  });
+
   it('shows a report without its control characters', async () => {
     const serverId = await server.addReport({ description: 'Arbre tombé\u001B[2J sur la route' });
     expect(await runReportCommand('show', serverId)).toContain('Arbre tombé [2J sur la route');
