@@ -1,4 +1,4 @@
-import type { Condition, RequiredDocument } from '@parvis/contract/procedures/schema';
+import type { RequiredDocument } from '@parvis/contract/procedures/schema';
 import { isHosted } from '../shared';
 import { isPassportRenewal } from './application';
 import type { Application } from './application';

@@ -118,7 +118,7 @@ export async function acceptReport(
   } catch (error) {
     // A concurrent copy of this request may have stored the report meanwhile.
     const latestSnapshot = await reference.get();
-    // After a failure other than a refusal, the commit may still succeed: TTL removes unused chunks.
+    // Unless it was refused, the commit may still succeed: TTL removes unused chunks.
     if (!latestSnapshot.exists && !(error instanceof HttpError)) throw error;
     const isPhotoUsed = isDeepStrictEqual(latestSnapshot.get('photoParts'), photoParts);
     if (!isPhotoUsed) await discardPhoto(reference, photoParts);
