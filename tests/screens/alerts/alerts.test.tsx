@@ -154,8 +154,8 @@ describe('unread marks', () => {
   it('counts unread alerts on the tile and the tab', async () => {
     await launchWithAlerts([SNOW_ALERT, ROAD_ALERT]);
 
-    expect(await findTab('Alertes, 2 non lues')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Alertes, 2 non lues' })).toBeOnTheScreen();
+    await findTab('Alertes, 2 non lues');
+    expect(screen.getAllByLabelText('Alertes, 2 non lues')).toHaveLength(2);
   });
 
   it('keeps an alert read after a restart and a sync that changes its text', async () => {

@@ -93,21 +93,22 @@ describe('form', () => {
     expect(listSubmissions()).toHaveLength(1);
   });
 
-  it('keeps the form and says so when the photo cannot be saved', async () => {
+  async function failPhotoSave() {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     phone.documentFiles.write = jest.fn().mockRejectedValue(new Error('ENOSPC'));
     phone.photos.pickPhoto.mockResolvedValue({ status: 'picked', photo: PHOTO });
     await openForm();
     await press(/^Take a photo/);
+  }
+
+  it('keeps the form and says so when the photo cannot be saved', async () => {
+    await failPhotoSave();
     expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
   });
 
   it('closes the keyboard, which would cover the failure of a save', async () => {
-    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
-    await openForm();
-    dismissKeyboard.mockClear();
-    phone.documentFiles.write = () => Promise.reject(new Error('No space left on device'));
-    await takePhoto(phone);
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+    await failPhotoSave();
     await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
   });
 

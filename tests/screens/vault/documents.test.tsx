@@ -234,7 +234,7 @@ describe('a document', () => {
     const filePath = await shareDocument();
     await press('Back');
 
-    await press('Delete document');
+    await press('Delete the document');
     await press('Delete');
 
     await waitFor(() => expect(existsSync(filePath)).toBe(false));
