@@ -6,14 +6,14 @@ import { AppShell } from './components/app/AppShell';
 import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { SessionContext } from './hooks/use-session';
 import { useSessionLifecycle } from './hooks/use-session-lifecycle';
-import { LAUNCH_MODULES } from './navigation/launch-modules';
+import { LAUNCH_MODULE_LOADERS } from './navigation/launch-modules';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppServices } from './services/app-services';
 import { scheduleIdleTasks } from './utils/idle-tasks';
 
 function SessionRoot({ services }: { services: AppServices }): ReactElement | null {
   const session = useSessionLifecycle(services);
-  useEffect(() => scheduleIdleTasks(LAUNCH_MODULES), []);
+  useEffect(() => scheduleIdleTasks(LAUNCH_MODULE_LOADERS), []);
   if (!session) return null;
   return (
     <SessionContext value={session}>

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
-import { useServices } from '../hooks/use-session';
+import { memo, useMemo, type ReactElement } from 'react';
+import { useSession } from '../hooks/use-session';
 import { useSetting } from '../hooks/use-settings';
 import { useTheme } from '../hooks/use-theme';
 import { PermissionsScreen } from '../screens/onboarding/PermissionsScreen';
@@ -24,13 +24,17 @@ function renderScreens(screens: Record<string, ScreenDefinition>): ReactElement[
   ));
 }
 
-export function RootNavigator({ onReady }: { onReady: () => void }): ReactElement {
-  const services = useServices();
+export const RootNavigator = memo(function RootNavigator({
+  onReady,
+}: {
+  onReady: () => void;
+}): ReactElement {
+  const session = useSession();
   const { isDark, colors } = useTheme();
   const isOnboardingComplete = useSetting('isOnboardingComplete');
   const linking = useMemo(
-    () => createLinking(services, isOnboardingComplete),
-    [services, isOnboardingComplete],
+    () => createLinking(session, isOnboardingComplete),
+    [session, isOnboardingComplete],
   );
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -55,4 +59,4 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
       </Stack.Navigator>
     </NavigationContainer>
   );
-}
+});

@@ -1,18 +1,19 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { AppShell } from '../components/app/AppShell';
-import { TabBar } from '../components/app/TabBar';
+import { useQuery } from '@tanstack/react-query';
 import { ToastHost } from '../components/app/ToastHost';
-import { HomeScreen } from '../screens/home/HomeScreen';
 import { formatTime } from '../utils/format-date';
 import { RootNavigator } from './RootNavigator';
-import { MAIN_SCREENS } from './routes';
 import { TabNavigator } from './TabNavigator';
 
-export const LAUNCH_MODULES = [
+/**
+ * With inline requires, each call evaluates the module behind its export. They run while SQLite and
+ * the fonts load on other threads, and are the costliest modules of the first frame.
+ */
+export const LAUNCH_MODULE_LOADERS = [
   () => ToastHost,
   () => RootNavigator,
   () => NavigationContainer,
   () => TabNavigator,
+  () => useQuery,
   () => formatTime,
-  () => [AppShell, MAIN_SCREENS, TabBar, HomeScreen],
 ];

@@ -1,10 +1,10 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import type { AppServices } from '../services/app-services';
+import type { Session } from '../services/session';
 import { MAIN_SCREENS, PUBLIC_SCREENS, type StackParamList } from './routes';
 
 /** A tapped notification is handled as the deep link that it carries. */
 export function createLinking(
-  { links, notifications }: AppServices,
+  { services: { links, notifications }, restoreDeferredQueries }: Session,
   isOnboardingComplete: boolean,
 ): LinkingOptions<StackParamList> {
   const screens = { ...PUBLIC_SCREENS, ...MAIN_SCREENS };
@@ -26,7 +26,12 @@ export function createLinking(
         ...Object.fromEntries(paths),
       },
     },
-    getInitialURL: async () => notifications.consumeLaunchUrl() ?? links.getInitialUrl(),
+    async getInitialURL() {
+      const url = notifications.consumeLaunchUrl() ?? (await links.getInitialUrl());
+      // A linked screen may show any cached query.
+      if (url) await restoreDeferredQueries();
+      return url;
+    },
     subscribe(listener) {
       const unsubscribeFromUrls = links.subscribeToUrls(listener);
       const unsubscribeFromTaps = notifications.subscribeToTaps(listener);

@@ -3,18 +3,32 @@ import type { Database } from '../storage/database';
 import { listCachedQueries, saveCachedQuery } from '../storage/query-cache';
 import { logError } from '../utils/log-error';
 
-declare module '@tanstack/react-query' {
-  interface Register {
-    /** `isPersisted` stores each fetched result in SQLite and restores it at launch. */
-    queryMeta: { isPersisted?: boolean };
+/** Each fetched result of these queries, named by the first part of their key, is stored in SQLite. */
+const PERSISTED_QUERIES = {
+  /** What Home shows: restored before the first frame. */
+  launch: ['alerts', 'departments', 'resumeSummary'],
+  /** Hundreds of kilobytes: restored after the first frame. */
+  deferred: ['procedures', 'offices', 'emergencyContacts', 'reportStatusSync'],
+};
+
+const PERSISTED_NAMES = new Set<unknown>(Object.values(PERSISTED_QUERIES).flat());
+
+export async function restoreQueries(
+  queryClient: QueryClient,
+  database: Database,
+  group: keyof typeof PERSISTED_QUERIES,
+): Promise<void> {
+  const cachedQueries = await listCachedQueries(database, PERSISTED_QUERIES[group]);
+  for (const { queryKey, data, updatedAt } of cachedQueries) {
+    queryClient.setQueryData(queryKey, data, { updatedAt });
   }
 }
 
 export async function createQueryClient(database: Database): Promise<QueryClient> {
   const queryClient = new QueryClient({
     queryCache: new QueryCache({
-      onSuccess(data, { meta, queryKey, state }) {
-        if (!meta?.isPersisted) return;
+      onSuccess(data, { queryKey, state }) {
+        if (!PERSISTED_NAMES.has(queryKey[0])) return;
         const cachedQuery = { queryKey, data, updatedAt: state.dataUpdatedAt };
         saveCachedQuery(database, cachedQuery).catch(logError);
       },
@@ -25,8 +39,6 @@ export async function createQueryClient(database: Database): Promise<QueryClient
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  for (const { queryKey, data, updatedAt } of await listCachedQueries(database)) {
-    queryClient.setQueryData(queryKey, data, { updatedAt });
-  }
+  await restoreQueries(queryClient, database, 'launch');
   return queryClient;
 }

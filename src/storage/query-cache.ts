@@ -7,9 +7,14 @@ export interface CachedQuery {
   updatedAt: number;
 }
 
-export async function listCachedQueries(database: SqlExecutor): Promise<CachedQuery[]> {
+/** The queries whose key starts with one of `names`. */
+export async function listCachedQueries(
+  database: SqlExecutor,
+  names: string[],
+): Promise<CachedQuery[]> {
   const rows = await database.execute<{ key: string; data: string; updated_at: number }>(
-    'SELECT key, data, updated_at FROM query_cache',
+    'SELECT key, data, updated_at FROM query_cache WHERE key ->> 0 IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(names)],
   );
   return rows.map((row) => ({
     queryKey: JSON.parse(row.key),

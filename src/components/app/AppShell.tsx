@@ -1,13 +1,14 @@
 import { IsRestoringProvider } from '@tanstack/react-query';
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { useQueryRefetchTriggers } from '../../hooks/use-connectivity';
-import { useServices } from '../../hooks/use-session';
+import { useSession } from '../../hooks/use-session';
 import { useSetting } from '../../hooks/use-settings';
 import { AlertTasks } from '../alerts/AlertTasks';
+import { ProcedureTasks } from '../procedures/ProcedureTasks';
 import { ReportTasks } from '../reports/ReportTasks';
 import { VaultTasks } from '../vault/VaultTasks';
 import { AppearanceProvider } from './AppearanceProvider';
-import { ListPreloader } from './ListPreloader';
+import { LocalDataPreloader } from './LocalDataPreloader';
 import { OfflineDataSync } from './OfflineDataSync';
 import { SharedFileCleanup } from './SharedFileCleanup';
 import { SheetHost } from './SheetHost';
@@ -17,39 +18,53 @@ interface AppShellProps {
   Navigator: ComponentType<{ onReady: () => void }>;
 }
 
+/**
+ * The first frame shows cached data only. The rest of the stored data follows, and requests start
+ * last, because their libraries and responses would delay both.
+ */
+type LaunchPhase = 'first_frame' | 'local_data' | 'complete';
+
 /** Everything that needs an open session: screens, overlays and background tasks. */
 export function AppShell({ Navigator }: AppShellProps): ReactElement {
-  const { system } = useServices();
+  const { services, restoreDeferredQueries } = useSession();
+  const { system } = services;
   const theme = useSetting('theme');
   const language = useSetting('language');
   const isOnboardingComplete = useSetting('isOnboardingComplete');
-  // Queries and tasks wait for the first screen's frame, which shows cached data.
-  const [isLaunching, setIsLaunching] = useState(true);
+  const [phase, setPhase] = useState<LaunchPhase>('first_frame');
   useQueryRefetchTriggers();
   useEffect(() => system.setColorScheme(theme), [system, theme]);
 
-  function finishLaunch(): void {
+  const completeLaunch = useCallback(
+    () => void restoreDeferredQueries().then(() => setPhase('complete')),
+    [restoreDeferredQueries],
+  );
+
+  const handleNavigatorReady = useCallback(() => {
     system.hideSplashScreen();
-    requestAnimationFrame(() => setIsLaunching(false));
-  }
+    requestAnimationFrame(isOnboardingComplete ? () => setPhase('local_data') : completeLaunch);
+  }, [system, isOnboardingComplete, completeLaunch]);
 
   return (
     <AppearanceProvider
       theme={theme}
       language={language === 'system' ? system.getLanguage() : language}
     >
-      <IsRestoringProvider value={isLaunching}>
+      <IsRestoringProvider value={phase !== 'complete'}>
         <SheetHost>
-          <Navigator onReady={finishLaunch} />
+          <Navigator onReady={handleNavigatorReady} />
         </SheetHost>
         {/* Not deferred: a foreground push without a listener would be lost. */}
         {isOnboardingComplete && <AlertTasks />}
       </IsRestoringProvider>
       <ToastHost />
-      {isOnboardingComplete && !isLaunching && (
+      {isOnboardingComplete && phase !== 'first_frame' && (
+        <LocalDataPreloader onLoad={completeLaunch} />
+      )}
+      {isOnboardingComplete && phase === 'complete' && (
         <>
-          <ListPreloader />
           <OfflineDataSync />
+          <ProcedureTasks />
           <ReportTasks />
           <SharedFileCleanup />
           <VaultTasks />

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { commonStrings } from '../../constants/i18n/common';
 import { fontFamilies, radii, sizes, spacing } from '../../constants/theme';
@@ -24,20 +24,68 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Settings: 'settings',
 };
 
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+interface TabProps {
+  name: keyof TabParamList;
+  routeKey: string;
+  isSelected: boolean;
+  navigation: BottomTabBarProps['navigation'];
+  unreadCount?: number;
+}
+
+const Tab = memo(function Tab({
+  name,
+  routeKey,
+  isSelected,
+  navigation,
+  unreadCount = 0,
+}: TabProps): ReactElement {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const { tabs, withUnreadCount } = useStrings(commonStrings);
   const { system } = useServices();
-  const unreadAlertCount = useUnreadAlertCount();
   const isNarrow = useIsNarrow();
+  const label = tabs[name];
+  const color = isSelected ? colors.onPrimary : colors.textMuted;
 
-  function selectTab({ key, name }: { key: string; name: string }): void {
+  function selectTab(): void {
     system.playSelectionHaptic();
-    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
     navigation.navigate(name);
   }
 
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      aria-selected={isSelected}
+      aria-label={unreadCount > 0 ? withUnreadCount(label, unreadCount) : label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={selectTab}
+      style={[styles.tab, { flex: getLabelFlex(label) }]}
+    >
+      <View>
+        <Icon name={TAB_ICONS[name]} color={color} size={22} />
+        <CountBadge count={unreadCount} />
+      </View>
+      <AppText
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={[styles.label, { color, fontSize: isNarrow ? 9.5 : 11, lineHeight: 14 }]}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+});
+
+const AlertsTab = memo(function AlertsTab(props: TabProps): ReactElement {
+  return <Tab {...props} unreadCount={useUnreadAlertCount()} />;
+});
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { isDark } = useTheme();
+  const { tabs } = useStrings(commonStrings);
   return (
     <View style={[styles.bar, { bottom: useTabBarOffset() }]}>
       {Platform.OS === 'ios' && (
@@ -45,34 +93,16 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
       )}
       <View style={styles.tabs} role="tablist">
         <SlidingPill index={state.index} labels={Object.values(tabs)} />
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabParamList;
-          const isSelected = index === state.index;
-          const color = isSelected ? colors.onPrimary : colors.textMuted;
-          const badgeCount = name === 'Alerts' ? unreadAlertCount : 0;
+        {state.routes.map(({ key, name }, index) => {
+          const RouteTab = name === 'Alerts' ? AlertsTab : Tab;
           return (
-            <Touchable
-              key={route.key}
-              role={TAB_ROLE}
-              aria-selected={isSelected}
-              aria-label={badgeCount > 0 ? withUnreadCount(tabs[name], badgeCount) : tabs[name]}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={tabs[name]}
-              onPress={() => selectTab(route)}
-              style={[styles.tab, { flex: getLabelFlex(tabs[name]) }]}
-            >
-              <View>
-                <Icon name={TAB_ICONS[name]} color={color} size={22} />
-                <CountBadge count={badgeCount} />
-              </View>
-              <AppText
-                allowFontScaling={false}
-                numberOfLines={1}
-                style={[styles.label, { color, fontSize: isNarrow ? 9.5 : 11, lineHeight: 14 }]}
-              >
-                {tabs[name]}
-              </AppText>
-            </Touchable>
+            <RouteTab
+              key={key}
+              name={name as keyof TabParamList}
+              routeKey={key}
+              isSelected={index === state.index}
+              navigation={navigation}
+            />
           );
         })}
       </View>

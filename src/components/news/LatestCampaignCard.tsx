@@ -1,4 +1,5 @@
 import { NATIONAL_CHANNEL } from '@parvis/contract/news/channel';
+import { useIsRestoring } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { newsStrings } from '../../constants/i18n/news';
 import { useNewsList } from '../../hooks/news/use-news-list';
@@ -10,7 +11,7 @@ import { ArticleCard } from './ArticleCard';
 const STALE_TIME_MS = 60_000;
 
 /** Shares the campaign list's query, so that list is already loaded when its tile is pressed. */
-export function LatestCampaignCard(): ReactElement | null {
+function LatestArticle(): ReactElement | null {
   const { latestCampaign } = useStrings(newsStrings);
   const now = useNow();
   const article = useNewsList(NATIONAL_CHANNEL, { staleTime: STALE_TIME_MS }).data?.articles[0];
@@ -21,4 +22,9 @@ export function LatestCampaignCard(): ReactElement | null {
       <ArticleCard article={article} now={now} />
     </>
   );
+}
+
+/** Below the fold, so it waits for the end of the launch. */
+export function LatestCampaignCard(): ReactElement | null {
+  return useIsRestoring() ? null : <LatestArticle />;
 }

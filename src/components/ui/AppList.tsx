@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useContentPadding } from '../../hooks/use-layout';
 
@@ -33,14 +33,15 @@ export interface AppListProps<Item> extends FlashListProps<Item> {
 /** The virtualised list of a `Screen` that is not scrollable itself. */
 export function AppList<Item>(props: AppListProps<Item>): ReactElement {
   // The first frame holds only the visible rows.
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const [isLoaded, setIsLoaded] = useState(false);
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
       CellRendererComponent={Cell}
-      drawDistance={drawDistance}
+      drawDistance={isLoaded ? DRAW_DISTANCE : 0}
+      onLoad={() => setIsLoaded(true)}
       overrideProps={FIRST_RENDER_OPTIONS}
       contentContainerStyle={useContentPadding()}
       {...props}

@@ -12,7 +12,6 @@ export function useDepartments(staleTime = STALE_TIME_MS): Department[] {
   const { data } = useQuery({
     queryKey: ['departments'],
     queryFn: () => api.requestJson({ path: 'departments' }, departmentListSchema),
-    meta: { isPersisted: true },
     staleTime,
   });
   return data ?? DEPARTMENTS;
@@ -21,7 +20,9 @@ export function useDepartments(staleTime = STALE_TIME_MS): Department[] {
 /** The chosen department, or undefined before the choice. */
 export function useOptionalDepartment(): Department | undefined {
   const departmentCode = useSetting('departmentCode');
-  return useDepartments().find(({ code }) => code === departmentCode);
+  const isChosen = ({ code }: Department): boolean => code === departmentCode;
+  // A response that omits the department is cached, and must not break every later launch.
+  return useDepartments().find(isChosen) ?? DEPARTMENTS.find(isChosen);
 }
 
 /** The chosen department, on the screens that follow onboarding. */

@@ -21,7 +21,6 @@ export function useEmergencyContacts(): UseQueryResult<EmergencyContact[]> {
         emergencyContactListSchema,
       ),
     enabled: departmentCode !== undefined,
-    meta: { isPersisted: true },
     staleTime: STALE_TIME_MS,
   });
 }

@@ -15,7 +15,6 @@ export function useOffices(): UseQueryResult<Office[]> {
     queryFn: () =>
       api.requestJson({ path: 'offices', params: { departmentCode } }, officeListSchema),
     enabled: departmentCode !== undefined,
-    meta: { isPersisted: true },
     staleTime: STALE_TIME_MS,
   });
 }

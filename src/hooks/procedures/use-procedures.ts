@@ -14,7 +14,6 @@ export function useProcedures(): Procedure[] {
     // The catalogue is national, so a change of department keeps the cached one.
     queryKey: ['procedures'],
     queryFn: () => api.requestJson({ path: 'procedures', params }, procedureListSchema),
-    meta: { isPersisted: true },
     staleTime: STALE_TIME_MS,
   });
   return data ?? PROCEDURES;

@@ -14,7 +14,6 @@ export function useStatusSync({ isPolling }: { isPolling: boolean }): UseQueryRe
       if ((await syncStatuses(session, new Date())) > 0) await invalidateReports(session);
       return null;
     },
-    meta: { isPersisted: true },
     refetchInterval: isPolling && POLL_INTERVAL_MS,
   });
 }

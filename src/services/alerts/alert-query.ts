@@ -9,7 +9,6 @@ export function createAlertQuery(
   return {
     queryKey: ['alerts', departmentCode],
     queryFn: () => api.requestJson({ path: 'alerts', params: { departmentCode } }, alertListSchema),
-    meta: { isPersisted: true },
   };
 }
 

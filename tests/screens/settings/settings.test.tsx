@@ -78,6 +78,15 @@ describe('preferences', () => {
     await waitFor(() => expect(phone.system.setColorScheme).toHaveBeenLastCalledWith('dark'));
   });
 
+  it('keeps the department when the server’s list omits it', async () => {
+    const departments = departmentsWithSavoie.filter(({ code }) => code !== '38');
+    await openSettings({ routes: { 'GET /departments': departments } });
+    await press(/^Département/);
+    expect(
+      await screen.findByRole('button', { name: /Savoie/, disabled: false }),
+    ).toBeOnTheScreen();
+  });
+
   it('changes the department', async () => {
     await openSettings({ routes: { 'GET /departments': departmentsWithSavoie } });
     await press('Département');
