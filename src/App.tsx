@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppearanceProvider } from './components/app/AppearanceProvider';
 import { AppShell } from './components/app/AppShell';
 import { ErrorBoundary } from './components/app/ErrorBoundary';
+import { WindowProvider } from './components/app/WindowProvider';
 import { SessionContext } from './hooks/use-session';
 import { useSessionLifecycle } from './hooks/use-session-lifecycle';
 import { LAUNCH_MODULE_LOADERS } from './navigation/launch-modules';
@@ -29,9 +30,11 @@ export function App({ services }: { services: AppServices }): ReactElement {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       {/* The device's appearance serves the crash view, which shows without a session. */}
       <AppearanceProvider theme="system" language={services.system.getLanguage()}>
-        <ErrorBoundary onError={services.system.hideSplashScreen}>
-          <SessionRoot services={services} />
-        </ErrorBoundary>
+        <WindowProvider getFontScale={services.system.getFontScale}>
+          <ErrorBoundary onError={services.system.hideSplashScreen}>
+            <SessionRoot services={services} />
+          </ErrorBoundary>
+        </WindowProvider>
       </AppearanceProvider>
     </SafeAreaProvider>
   );

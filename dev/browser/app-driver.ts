@@ -27,6 +27,12 @@ export class AppDriver {
     await this.page.getByText(text).filter({ visible: true }).first().waitFor();
   }
 
+  /** Scrolls the last visible element whose whole text is `text` to the top or to the centre of its list. */
+  async scrollToText(text: string | RegExp, block: 'start' | 'center' = 'center'): Promise<void> {
+    const locator = this.page.getByText(text, { exact: true }).filter({ visible: true }).last();
+    await locator.evaluate((element, options) => element.scrollIntoView(options), { block });
+  }
+
   /** Relaunches the app on a deep link path. */
   async open(path: string): Promise<void> {
     // The previous launch's SQLite worker holds the database file until it has ended.

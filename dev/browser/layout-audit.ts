@@ -24,13 +24,17 @@ export async function findLayoutProblems(page: Page): Promise<string[]> {
   ];
 }
 
+/** The message of an error that a tour causes on purpose. */
+export const SIMULATED_FAILURE = 'Simulated failure';
+
 /** Returns a list that fills with the page's errors. Failed requests are states, not errors. */
 export function collectConsoleErrors(page: Page): string[] {
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(`uncaught error: ${error.message}`));
   page.on('console', (message) => {
     const isRequestFailure = message.text().startsWith('Failed to load resource');
-    if (message.type() === 'error' && !isRequestFailure) {
+    const isSimulated = message.text().includes(SIMULATED_FAILURE);
+    if (message.type() === 'error' && !isRequestFailure && !isSimulated) {
       errors.push(`console error: ${message.text()}`);
     }
   });

@@ -112,6 +112,9 @@ export const typography = {
   },
 } as const;
 
+/** Text grows with the system's font scale up to this factor. */
+export const MAX_FONT_SCALE = 2;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 
 export const radii = { control: 14, card: 20, hero: 28, pill: 999 } as const;

@@ -1,20 +1,22 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../constants/theme';
-import { useServices } from './use-session';
 
 const COMPACT_WIDTH = 290;
 const NARROW_WINDOW_WIDTH = 360;
 
+/** One subscription to the window for the whole app, where each list row would have its own. */
+export const WindowContext = createContext({ width: 390, fontScale: 1 });
+
 export function useIsNarrow(): boolean {
-  return useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  return use(WindowContext).width < NARROW_WINDOW_WIDTH;
 }
 
 /** The window width divided by the font scale: how much text fits on a line. */
 export function useTextWidth(): number {
-  return useWindowDimensions().width / useServices().system.getFontScale();
+  const { width, fontScale } = use(WindowContext);
+  return width / fontScale;
 }
 
 /** Whether the text is so large for the window that side-by-side layouts must stack. */

@@ -1,4 +1,10 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useSession } from '../hooks/use-session';
@@ -27,11 +33,12 @@ function renderScreens(screens: Record<string, ScreenDefinition>): ReactElement[
 export const RootNavigator = memo(function RootNavigator({
   onReady,
 }: {
-  onReady: () => void;
+  onReady: (isOnHome: boolean) => void;
 }): ReactElement {
   const session = useSession();
   const { isDark, colors } = useTheme();
   const isOnboardingComplete = useSetting('isOnboardingComplete');
+  const navigationRef = useNavigationContainerRef<ParamListBase>();
   const linking = useMemo(
     () => createLinking(session, isOnboardingComplete),
     [session, isOnboardingComplete],
@@ -42,7 +49,12 @@ export const RootNavigator = memo(function RootNavigator({
   }, [isDark, colors]);
 
   return (
-    <NavigationContainer linking={linking} theme={navigationTheme} onReady={onReady}>
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={navigationTheme}
+      onReady={() => onReady(navigationRef.getCurrentRoute()?.name === 'Home')}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {isOnboardingComplete ? (
           <>

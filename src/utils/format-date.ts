@@ -16,7 +16,7 @@ function formatWithPattern(date: DateInput, language: Language, pattern: string)
 
 /** French writes the first day of a month as an ordinal: `1er janvier`. */
 function getDayMonthPattern(language: Language): string {
-  return language === 'fr' ? 'Do MMMM' : 'D MMMM';
+  return language === 'fr' ? 'Do\u00A0MMMM' : 'D\u00A0MMMM';
 }
 
 /** `09:05` becomes `9 h 05` in French, and `18:00` becomes `18 h`. */

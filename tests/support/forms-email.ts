@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { startSmtpServer } from '../../dev/stand-ins/mail/smtp-server';
@@ -40,8 +39,4 @@ export function importFiles(server, files) {
     writeFileSync(path.join(directory, filename), bytes);
   }
   return server.runOperator('forms', 'import', directory);
-}
-
-export function extractPdfText(pdf, ...options) {
-  return execFileSync('pdftotext', [...options, '-', '-'], { input: pdf, encoding: 'utf8' });
 }

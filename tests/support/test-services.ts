@@ -9,6 +9,7 @@ import { createTestFormServices } from './features/forms';
 import { createTestLicenceServices } from './features/licence';
 import { createTestVaultServices } from './features/vault';
 import { createTestFileStore } from './file-store';
+import { createKeyValueStore } from './key-value-store';
 import { createTestSqlDriver } from './sql-driver';
 import { createTemporaryDirectory } from './temporary-directory';
 
@@ -33,11 +34,7 @@ function createNetwork() {
 export function createTestServices(addresses, { language = 'fr' } = {}) {
   const directory = createTemporaryDirectory();
   const storedValues = new Map();
-  const store = {
-    getItem: (key) => storedValues.get(key) ?? null,
-    setItem: (key, value) => void storedValues.set(key, value),
-    removeItem: (key) => void storedValues.delete(key),
-  };
+  const store = createKeyValueStore(storedValues);
   const createAsyncMock = (result?) => jest.fn().mockResolvedValue(result);
 
   return {

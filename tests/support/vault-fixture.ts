@@ -7,18 +7,14 @@ import { createSecureStorageStandIn } from '../../dev/stand-ins/device/secure-st
 import { createVault } from '../../src/services/vault/vault';
 import { openDatabase } from '../../src/storage/database';
 import { createTestFileStore } from './file-store';
+import { createKeyValueStore } from './key-value-store';
 import { createTestSqlDriver } from './sql-driver';
 import { createTemporaryDirectory } from './temporary-directory';
 
 /** A vault on real files and SQLite, without React Native. Notifications are allowed. */
 export async function createVaultFixture() {
   const directory = createTemporaryDirectory();
-  const values = new Map();
-  const store = {
-    getItem: (key) => values.get(key) ?? null,
-    setItem: (key, value) => values.set(key, value),
-    removeItem: (key) => values.delete(key),
-  };
+  const store = createKeyValueStore();
   const services = {
     documentFiles: createTestFileStore(path.join(directory, 'documents')),
     cacheFiles: createTestFileStore(path.join(directory, 'cache')),

@@ -29,7 +29,7 @@ export const transferCertificate: FormDefinition = {
   pageCount: 2,
   summaryFieldIds: ['vehicle_plate', 'vehicle_make'],
   instructions:
-    'Imprimez les deux exemplaires sur deux feuilles. Le vendeur et l’acheteur signent chacun d’eux et en gardent un.',
+    'Imprimez les deux exemplaires sur deux feuilles. Le vendeur et l’acheteur signent les deux, et en gardent un chacun.',
   placements,
   sections: [
     {

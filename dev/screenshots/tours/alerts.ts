@@ -1,4 +1,5 @@
 import type { Alert } from '@parvis/contract/alerts/schema';
+import { HOUR_MS } from '@parvis/contract/time';
 import { alertStrings } from '../../../src/constants/i18n/alerts';
 import { commonStrings } from '../../../src/constants/i18n/common';
 import type { AppDriver } from '../../browser/app-driver';
@@ -10,7 +11,7 @@ type Capture = Parameters<Tour>[1];
 
 function createRedAlert(): Alert {
   const hourStartTime = new Date().setMinutes(0, 0, 0);
-  const startsAt = new Date(hourStartTime - 3_600_000).toISOString();
+  const startsAt = new Date(hourStartTime - HOUR_MS).toISOString();
   return {
     id: 'red-flood',
     departmentCode: '38',
@@ -22,7 +23,7 @@ function createRedAlert(): Alert {
     body: 'Le Drac déborde et la montée des eaux est très rapide.',
     advice: ['Quittez les quais et rejoignez un étage.'],
     startsAt,
-    endsAt: new Date(hourStartTime + 8 * 3_600_000).toISOString(),
+    endsAt: new Date(hourStartTime + 8 * HOUR_MS).toISOString(),
     updatedAt: startsAt,
   };
 }
@@ -33,20 +34,16 @@ async function serveAlerts({ page }: AppDriver, alerts: Alert[]): Promise<void> 
   );
 }
 
-async function scrollToText({ page }: AppDriver, text: string | RegExp): Promise<void> {
-  const element = page.getByText(text).filter({ visible: true }).last();
-  await element.evaluate((node) => node.scrollIntoView({ block: 'center' }));
-}
-
 async function visitSampleAlerts(app: AppDriver, capture: Capture): Promise<void> {
   const strings = alertStrings[app.language];
   const { back } = commonStrings[app.language];
   await app.waitForText(strings.phases.active);
   await capture('list');
-  await scrollToText(app, strings.advice.subtitle);
+  await app.scrollToText(strings.advice.subtitle);
   await capture('list-past');
   for (const [title, name] of [
     ['Neige et verglas', 'detail-orange'],
+    ['circulation alternée', 'detail-yellow'],
     ['Exercice de sécurité', 'detail-announced'],
     [`${strings.severities.red} · `, 'detail-past'],
     [strings.advice.title, 'advice'],
@@ -58,7 +55,8 @@ async function visitSampleAlerts(app: AppDriver, capture: Capture): Promise<void
 }
 
 async function visitRedAlert(app: AppDriver, capture: Capture): Promise<void> {
-  const { detail } = alertStrings[app.language];
+  const { detail, advice, categories } = alertStrings[app.language];
+  const { tabs } = commonStrings[app.language];
   const redAlert = createRedAlert();
   const orangeAlert: Alert = {
     ...redAlert,
@@ -73,12 +71,19 @@ async function visitRedAlert(app: AppDriver, capture: Capture): Promise<void> {
   await app.open('');
   await app.waitForText(redAlert.title);
   await capture('home-banners');
+  await app.tap(tabs.Alerts, 'tab');
+  await app.tap(categories.road, 'tab');
+  await capture('list-filtered-empty');
+  await app.tap(tabs.Home, 'tab');
   await app.failApi('alerts');
   await app.tap(redAlert.title);
   await app.waitForText(commonStrings[app.language].sync.failed);
   await capture('detail-red-offline');
-  await scrollToText(app, detail.officialAdvice);
+  await app.scrollToText(advice.title);
   await capture('detail-red-advice');
+  await app.open('alerts');
+  await app.waitForText(commonStrings[app.language].sync.failed);
+  await capture('list-cached');
   await app.open('alerts/unsynced?topic=flood');
   await app.waitForText(detail.unreachableTitle);
   await capture('detail-unsynced');
@@ -118,7 +123,7 @@ export const tour: Tour = async (app, capture) => {
   await visitEmptyStates(app, capture);
 
   await app.tap(tabs.Settings, 'tab');
-  await scrollToText(app, settings.allow);
+  await app.scrollToText(settings.allow);
   await capture('settings-not-allowed');
   await app.tap(settings.allow);
   await app.waitForText(settings.statuses.active.title);

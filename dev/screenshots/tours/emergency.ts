@@ -49,7 +49,7 @@ export const tour: Tour = async (app, capture) => {
   await capture('cannot-call');
   await app.tap(close);
 
-  await app.page.getByText(strings.localNumbersTitle).evaluate((title) => title.scrollIntoView());
+  await app.scrollToText(strings.localNumbersTitle, 'start');
   await capture('useful-numbers');
   await app.tap(strings.allCentres);
   await app.waitForText('Caserne de Seyssinet-Pariset');

@@ -9,16 +9,11 @@ async function fillFields(app: AppDriver, values: Record<string, string>): Promi
   for (const [label, value] of Object.entries(values)) await app.fill(label, value);
 }
 
-async function scrollToText(app: AppDriver, text: string): Promise<void> {
-  const element = app.page.getByText(text, { exact: true }).filter({ visible: true }).first();
-  await element.evaluate((node) => node.scrollIntoView({ block: 'start' }));
-}
-
 const tourTransferCertificate: Tour = async (app, capture) => {
   const strings = formStrings[app.language];
   await app.open('procedures/vehicle-sale');
   await app.waitForText(strings.downloaded);
-  await scrollToText(app, strings.sectionTitle);
+  await app.scrollToText(strings.sectionTitle, 'start');
   await capture('procedure-forms');
   await app.page.getByRole('button', { name: strings.fill }).first().click();
   await app.waitForText('Le véhicule');
@@ -66,7 +61,7 @@ const tourTransferCertificate: Tour = async (app, capture) => {
   await capture('review');
   await app.tap(strings.leave);
   await app.waitForText(strings.draft.ready);
-  await scrollToText(app, strings.sectionTitle);
+  await app.scrollToText(strings.sectionTitle, 'start');
   await capture('draft-list');
 };
 

@@ -53,6 +53,9 @@ export const tour: Tour = async (app, capture) => {
   await captureText('in-production', lookup.examResults.passed);
   await app.page.getByRole('button', { name: lookup.erase }).scrollIntoViewIfNeeded();
   await capture('in-production-end');
+  await submitNeph('2601 3820 0419');
+  await app.scrollToText(lookup.erase);
+  await capture('available');
   await app.failApi('licence/lookup');
   await app.tap(lookup.submit);
   await captureText('service-down', lookup.problems.failed.title);

@@ -23,11 +23,6 @@ async function routeSampleOffices({ page }: AppDriver): Promise<void> {
   });
 }
 
-async function scrollTo({ page }: AppDriver, text: string): Promise<void> {
-  const locator = page.getByText(text, { exact: true }).filter({ visible: true }).last();
-  await locator.evaluate((element) => element.scrollIntoView());
-}
-
 export const tour: Tour = async (app, capture) => {
   const strings = officeStrings[app.language];
   const { back, loadError, retry, sync } = commonStrings[app.language];
@@ -76,11 +71,16 @@ export const tour: Tour = async (app, capture) => {
   await capture('detail-old-wait');
   await app.tap(back);
   await openOffice('Mairie de Saint-Martin-d’Hères');
-  await scrollTo(app, strings.detail.hours);
+  await app.scrollToText(strings.detail.hours, 'start');
   await capture('detail-hours');
 
-  await app.failApi();
   await app.page.clock.setSystemTime('2027-07-12T17:00:00Z');
+  await app.tap(back);
+  await openOffice('Préfecture de l’Isère');
+  await capture('detail-closed');
+
+  await app.failApi();
+  await app.page.clock.setSystemTime('2027-07-12T17:05:00Z');
   await app.tap(back);
   await openOffice('France services d’Entre-deux-Guiers');
   await app.waitForText(sync.failed);
@@ -90,8 +90,8 @@ export const tour: Tour = async (app, capture) => {
   await app.open('procedures/driving-licence-stolen');
   await app.tap(tabs.offices, 'tab');
   await app.waitForText('Commissariat de Grenoble');
-  await scrollTo(app, tabs.offices);
+  await app.scrollToText(tabs.offices, 'start');
   await capture('procedure-online');
-  await scrollTo(app, strings.services.digital_help.title);
-  await capture('procedure-help-points');
+  await app.scrollToText(strings.services.police.title, 'start');
+  await capture('procedure-police');
 };

@@ -39,6 +39,11 @@ export const tour: Tour = async (app, capture) => {
   await app.open('');
   await app.page.getByText(homeStrings[app.language].resume).scrollIntoViewIfNeeded();
   await capture('home-resume');
+  await app.tap(common.tabs.Procedures, 'tab');
+  await app.waitForText('3 / 7');
+  await capture('list-started');
+  await app.tap(strings.categories.foreigners, 'tab');
+  await capture('list-foreigners');
   await app.open('procedures/withdrawn');
   await app.waitForText(strings.notFoundTitle);
   await capture('not-found');

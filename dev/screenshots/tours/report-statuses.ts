@@ -21,6 +21,8 @@ export const tour: Tour = async (app, capture) => {
   const outcomes = [
     { status: 'closed', resolvedAt: getPastInstant(3), resolutionNote: 'Le dépôt a été enlevé.' },
     { status: 'forwarded', forwardedAt: getPastInstant(20), forwardedTo: 'Service des routes' },
+    { status: 'rejected', resolvedAt: getPastInstant(22), resolutionNote: 'Ce chemin est privé.' },
+    { status: 'received' },
   ];
   const progressList: object[] = [];
 
@@ -41,6 +43,10 @@ export const tour: Tour = async (app, capture) => {
   await app.tap(back);
   await submitReport(app, 'ice', 'Plaque de verglas à la sortie du tunnel, vers Grenoble.');
   await app.tap(back);
+  await submitReport(app, 'snow', 'Le chemin des Granges n’est pas déneigé.');
+  await app.tap(back);
+  await submitReport(app, 'other', 'Un arbre penche au-dessus de la piste cyclable.');
+  await app.tap(back);
   await submitReport(app, 'abandoned_vehicle', 'Fourgon sans plaques, garé là depuis un mois.');
   await app.waitForText(strings.refusals.content);
 
@@ -53,19 +59,26 @@ export const tour: Tour = async (app, capture) => {
   await app.tap(strings.categories.dumping);
   await capture('closed');
   await app.tap(back);
+  await app.tap(strings.categories.snow);
+  await capture('rejected');
+  await app.tap(back);
+  await app.tap(strings.categories.other);
+  await capture('received-overdue');
+  await app.tap(back);
   await app.tap(strings.categories.abandoned_vehicle);
   await capture('refused');
   await app.tap(strings.deletion.action);
   await capture('delete-confirmation');
 
   await app.failApi('reports');
+  await app.page.clock.setSystemTime(Date.now() + HOUR_MS);
   await app.open('reports');
-  for (const category of ['flood', 'river_rise', 'damage'] as const) {
+  for (const category of ['flood', 'river_rise', 'snow', 'ice', 'damage'] as const) {
     await submitReport(app, category, 'L’eau passe par-dessus la digue, près du stade.');
     await app.tap(back);
   }
   await app.open('reports');
-  await app.waitForText(strings.list.unsentTitle(4));
+  await app.waitForText(strings.list.unsentTitle(6));
   await capture('list-unreachable');
   await app.tap(strings.categories.damage);
   await capture('retrying');

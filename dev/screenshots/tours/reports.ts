@@ -9,11 +9,6 @@ export const tour: Tour = async (app, capture) => {
   const strings = reportStrings[app.language];
   const form = reportFormStrings[app.language];
   const photo = photoStrings[app.language];
-  const scrollTo = (text: string): Promise<void> =>
-    app.page
-      .getByText(text)
-      .last()
-      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
   await app.completeOnboarding();
   await app.setPermission('location', 'blocked');
@@ -30,7 +25,7 @@ export const tour: Tour = async (app, capture) => {
   await app.waitForText(form.category.error);
   await capture('form-errors');
   await app.tap(photo.sources.camera);
-  await scrollTo(photo.denied.camera.title);
+  await app.scrollToText(photo.denied.camera.title);
   await capture('form-camera-refused');
 
   await app.setPermission('location', 'requestable');
@@ -43,7 +38,7 @@ export const tour: Tour = async (app, capture) => {
   await app.fill(form.location.optionalAddress, 'Route du col, Sassenage');
   await app.tap(strings.categories.snow, 'radio');
   await app.fill(form.description.label, 'Une congère bloque la voie de droite après le virage.');
-  await scrollTo(form.emergency.text);
+  await app.scrollToText(form.emergency.text);
   await capture('form');
 
   const fileChooser = app.page.waitForEvent('filechooser');
@@ -51,7 +46,7 @@ export const tour: Tour = async (app, capture) => {
   const buffer = await drawSamplePhoto();
   await (await fileChooser).setFiles({ name: 'snow.jpg', mimeType: 'image/jpeg', buffer });
   await app.page.getByRole('button', { name: photo.remove }).waitFor();
-  await scrollTo(form.privacy);
+  await app.scrollToText(form.privacy);
   await capture('form-photo');
 
   await app.page.context().setOffline(true);
@@ -61,6 +56,6 @@ export const tour: Tour = async (app, capture) => {
   await app.page.context().setOffline(false);
   await app.waitForText(strings.deadline.remaining(24));
   await capture('sent');
-  await scrollTo(strings.detail.reference(''));
+  await app.scrollToText(new RegExp(strings.detail.reference('')));
   await capture('sent-photo');
 };

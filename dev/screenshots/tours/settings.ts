@@ -1,5 +1,6 @@
 import { commonStrings } from '../../../src/constants/i18n/common';
 import { settingsStrings } from '../../../src/constants/i18n/settings';
+import { SIMULATED_FAILURE } from '../../browser/layout-audit';
 import type { Tour } from '../tour';
 
 export const tour: Tour = async (app, capture) => {
@@ -10,6 +11,9 @@ export const tour: Tour = async (app, capture) => {
   await capture('settings');
   await app.tap(strings.theme);
   await capture('theme');
+  await app.tap(common.close);
+  await app.tap(strings.language);
+  await capture('language');
   await app.tap(common.close);
   await app.tap(strings.department);
   await capture('department');
@@ -28,4 +32,10 @@ export const tour: Tour = async (app, capture) => {
   await app.tap(strings.deleteAll.confirm);
   await app.waitForText(strings.deleteAll.done);
   await capture('deleted');
+
+  // Without its worker, SQLite cannot open.
+  await app.page.addInitScript(`Worker = function () { throw new Error('${SIMULATED_FAILURE}'); }`);
+  await app.open('');
+  await app.waitForText(common.crash.title);
+  await capture('crash');
 };

@@ -4,6 +4,7 @@ import { vaultStrings } from '../../../src/constants/i18n/vault';
 import { vaultEditorStrings } from '../../../src/constants/i18n/vault-editor';
 import { vaultLockStrings } from '../../../src/constants/i18n/vault-lock';
 import { vaultRenewalStrings } from '../../../src/constants/i18n/vault-renewal';
+import { PREVIEW_STORAGE_KEYS } from '../../stand-ins/preview/preview-storage-keys';
 import { drawSpecimenPhoto } from '../../vault/specimen-photo';
 import { fillDocument, goBack, openVaultTab, saveDocument } from '../../vault/vault-driver';
 import type { Tour } from '../tour';
@@ -27,6 +28,34 @@ const visitEditor: Tour = async (app, capture) => {
   await capture('editor-discard');
   await app.tap(common.cancel);
   await saveDocument(app);
+};
+
+/** The app ends while the picker is open, as Android may end it. */
+const visitInterruptedDraft: Tour = async (app, capture) => {
+  const { add, types, draft } = vaultStrings[app.language];
+  const { front, discard } = vaultEditorStrings[app.language];
+  await app.tap(add);
+  await app.tap(types.passport, 'radio');
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.tap(`${photoStrings[app.language].sources.library}, ${front}`);
+  await fileChooser;
+  await app.open('vault');
+  await app.waitForText(draft.title);
+  await capture('list-draft');
+  await app.tap(draft.resume);
+  await app.waitForText(vaultEditorStrings[app.language].sections.type);
+  await goBack(app);
+  await app.tap(discard.action);
+};
+
+const visitUnavailableKeychain: Tour = async (app, capture) => {
+  const storageKey = PREVIEW_STORAGE_KEYS.isKeychainUnavailable;
+  await app.page.evaluate(`localStorage.setItem('${storageKey}', 'true')`);
+  await app.open('vault');
+  await app.waitForText(vaultStrings[app.language].unavailable.title);
+  await capture('keychain-unavailable');
+  await app.page.evaluate(`localStorage.removeItem('${storageKey}')`);
+  await app.tap(commonStrings[app.language].retry);
 };
 
 const visitUnreadableDocument: Tour = async (app, capture) => {
@@ -64,10 +93,13 @@ export const tour: Tour = async (app, capture) => {
   await app.tap(vaultRenewalStrings[app.language].prepare);
   await capture('renewal-permit');
   await app.tap(common.close);
+  await visitInterruptedDraft(app, capture);
+  await visitUnavailableKeychain(app, capture);
   await visitUnreadableDocument(app, capture);
 
   await app.open('settings');
   await app.tap(lock.settingTitle, 'switch');
+  await capture('lock-setting');
   await openVaultTab(app);
   await app.waitForText(lock.lockedTitle);
   await capture('locked');

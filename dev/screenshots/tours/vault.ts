@@ -1,15 +1,17 @@
 import { commonStrings } from '../../../src/constants/i18n/common';
 import { vaultStrings } from '../../../src/constants/i18n/vault';
+import { vaultEditorStrings } from '../../../src/constants/i18n/vault-editor';
 import { vaultRenewalStrings } from '../../../src/constants/i18n/vault-renewal';
 import { vaultShareStrings } from '../../../src/constants/i18n/vault-share';
 import { drawSpecimenPhoto } from '../../vault/specimen-photo';
-import { addDocument, goBack, openVaultTab } from '../../vault/vault-driver';
+import { addDocument, goBack, openVaultTab, saveDocument } from '../../vault/vault-driver';
 import type { Tour } from '../tour';
 
 export const tour: Tour = async (app, capture) => {
   const strings = vaultStrings[app.language];
   const renewal = vaultRenewalStrings[app.language];
   const common = commonStrings[app.language];
+  const editor = vaultEditorStrings[app.language];
   await app.completeOnboarding();
   await openVaultTab(app);
   await addDocument(app, {
@@ -36,13 +38,25 @@ export const tour: Tour = async (app, capture) => {
   await app.tap(renewal.prepare);
   await capture('renewal-choice');
   await app.tap(renewal.options.adult.title);
-  const matchChip = app.page.getByText(renewal.match.present(strings.typeNouns.id_card)).first();
-  await matchChip.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await app.scrollToText(new RegExp(`^${renewal.match.present(strings.typeNouns.id_card)}`));
   await capture('checklist-match');
 
   await goBack(app);
+  await app.tap(/^Passeport d’Inès/);
+  await capture('document-expired');
+  await goBack(app);
   await app.tap(strings.statuses.expires_soon);
   await capture('document');
+  await app.tap(common.edit);
+  await app.scrollToText(editor.back);
+  await capture('edit');
+  await app.fill(editor.remindDaysBefore, '999');
+  await app.tap(editor.expiresOn);
+  await app.tap(editor.save);
+  await app.scrollToText(editor.errors.remindDaysBefore);
+  await capture('edit-invalid');
+  await app.fill(editor.remindDaysBefore, '60');
+  await saveDocument(app);
   await app.tap(strings.enlarge(strings.sides.front));
   await capture('viewer');
   await app.tap(strings.sides.back, 'tab');

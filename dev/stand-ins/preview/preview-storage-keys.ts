@@ -1,1 +1,5 @@
-export const PREVIEW_STORAGE_KEYS = { fontScale: 'fontScale', permissionPrefix: 'permission:' };
+export const PREVIEW_STORAGE_KEYS = {
+  fontScale: 'fontScale',
+  isKeychainUnavailable: 'isKeychainUnavailable',
+  permissionPrefix: 'permission:',
+};

@@ -4,7 +4,7 @@ import { spacing, type ToneName } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { LineIcon } from '../ui/LineIcon';
 
 interface AdviceCardProps {
   title: string;
@@ -21,7 +21,7 @@ export function AdviceCard({ title, instructions, tone = 'blue' }: AdviceCardPro
       </AppText>
       {instructions.map((instruction, index) => (
         <View key={index} style={styles.row}>
-          <Icon name="arrow-circle-right" color={foreground} />
+          <LineIcon variant="body" name="arrow-circle-right" color={foreground} />
           <AppText style={styles.text}>{instruction}</AppText>
         </View>
       ))}

@@ -25,25 +25,28 @@ export function AlertDetails({ alert, query }: { alert: Alert; query: AlertQuery
   useMarkAlertRead(alert);
 
   const hasEnded = hasAlertEnded(alert, now);
-  const hasOfficialAdvice = alert.advice.length > 0;
+  const officialAdvice = alert.advice.length > 0 && (
+    <AdviceCard
+      title={detail.officialAdvice}
+      instructions={alert.advice}
+      tone={hasEnded ? 'grey' : SEVERITY_TONES[alert.severity]}
+    />
+  );
   // General advice could contradict an informative notice, such as that of a siren test.
   const hasBuiltInAdvice = !hasEnded && alert.severity !== 'info';
   return (
     <>
       <AlertHero alert={alert} now={now} />
+      {!hasEnded && officialAdvice}
       <SyncNotice query={query} />
       <AlertFacts alert={alert} now={now} />
-      {!hasEnded && (hasOfficialAdvice || hasBuiltInAdvice) && (
-        <SectionHeader title={detail.advice} />
+      {hasEnded && officialAdvice}
+      {hasBuiltInAdvice && (
+        <>
+          <SectionHeader title={detail.advice} />
+          <AdviceCard title={advice.title} instructions={builtInAdvice} />
+        </>
       )}
-      {hasOfficialAdvice && (
-        <AdviceCard
-          title={detail.officialAdvice}
-          instructions={alert.advice}
-          tone={hasEnded ? 'grey' : SEVERITY_TONES[alert.severity]}
-        />
-      )}
-      {hasBuiltInAdvice && <AdviceCard title={advice.title} instructions={builtInAdvice} />}
       <AppText variant="detail" color="textMuted" isCentered>
         {detail.updated(formatRelativeDateTime(alert.updatedAt, now, language))}
       </AppText>

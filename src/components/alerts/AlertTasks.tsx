@@ -1,14 +1,8 @@
 import { useAlertPolling } from '../../hooks/alerts/use-alerts';
-import {
-  useAlertChannels,
-  usePushListeners,
-  usePushRegistration,
-} from '../../hooks/alerts/use-push';
+import { usePushRegistration } from '../../hooks/alerts/use-push';
 
 export function AlertTasks(): null {
-  useAlertChannels();
   useAlertPolling();
-  usePushListeners();
   usePushRegistration();
   return null;
 }

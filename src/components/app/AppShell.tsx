@@ -4,6 +4,7 @@ import { useQueryRefetchTriggers } from '../../hooks/use-connectivity';
 import { useSession } from '../../hooks/use-session';
 import { useSetting } from '../../hooks/use-settings';
 import { AlertTasks } from '../alerts/AlertTasks';
+import { PushListeners } from '../alerts/PushListeners';
 import { ProcedureTasks } from '../procedures/ProcedureTasks';
 import { ReportTasks } from '../reports/ReportTasks';
 import { VaultTasks } from '../vault/VaultTasks';
@@ -15,7 +16,7 @@ import { SheetHost } from './SheetHost';
 import { ToastHost } from './ToastHost';
 
 interface AppShellProps {
-  Navigator: ComponentType<{ onReady: () => void }>;
+  Navigator: ComponentType<{ onReady: (isOnHome: boolean) => void }>;
 }
 
 /**
@@ -40,10 +41,14 @@ export function AppShell({ Navigator }: AppShellProps): ReactElement {
     [restoreDeferredQueries],
   );
 
-  const handleNavigatorReady = useCallback(() => {
-    system.hideSplashScreen();
-    requestAnimationFrame(isOnboardingComplete ? () => setPhase('local_data') : completeLaunch);
-  }, [system, isOnboardingComplete, completeLaunch]);
+  const handleNavigatorReady = useCallback(
+    (isOnHome: boolean) => {
+      system.hideSplashScreen();
+      // Any other first screen may need a request for its content.
+      requestAnimationFrame(isOnHome ? () => setPhase('local_data') : completeLaunch);
+    },
+    [system, completeLaunch],
+  );
 
   return (
     <AppearanceProvider
@@ -55,7 +60,7 @@ export function AppShell({ Navigator }: AppShellProps): ReactElement {
           <Navigator onReady={handleNavigatorReady} />
         </SheetHost>
         {/* Not deferred: a foreground push without a listener would be lost. */}
-        {isOnboardingComplete && <AlertTasks />}
+        {isOnboardingComplete && <PushListeners />}
       </IsRestoringProvider>
       <ToastHost />
       {isOnboardingComplete && phase !== 'first_frame' && (
@@ -63,6 +68,7 @@ export function AppShell({ Navigator }: AppShellProps): ReactElement {
       )}
       {isOnboardingComplete && phase === 'complete' && (
         <>
+          <AlertTasks />
           <OfflineDataSync />
           <ProcedureTasks />
           <ReportTasks />

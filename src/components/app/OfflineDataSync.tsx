@@ -1,5 +1,8 @@
+import { HOUR_MS } from '@parvis/contract/time';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useEmergencyContacts } from '../../hooks/emergency/use-emergency-contacts';
+import { useNewsChannel } from '../../hooks/news/use-news-channel';
+import { useNewsList } from '../../hooks/news/use-news-list';
 import { useOffices } from '../../hooks/offices/use-offices';
 import { useProcedures } from '../../hooks/procedures/use-procedures';
 
@@ -10,6 +13,7 @@ function OfflineQueries(): null {
   useProcedures();
   useOffices();
   useEmergencyContacts();
+  useNewsList(useNewsChannel('department'), { staleTime: HOUR_MS });
   return null;
 }
 

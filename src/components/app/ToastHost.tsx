@@ -1,11 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { Animated, Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { darkTheme, radii, sizes, spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/use-announcement';
-import { useTabBarOffset } from '../../hooks/use-layout';
+import { useIsCompact, useTabBarOffset } from '../../hooks/use-layout';
 import { useServices } from '../../hooks/use-session';
 import { useSpring } from '../../hooks/use-spring';
 import { createStylesHook } from '../../hooks/use-theme';
+import { useSheetStore } from '../../stores/sheet-store';
 import { hideToast, useToastStore, type ToastMessage } from '../../stores/toast-store';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -23,7 +25,11 @@ function Toast({ toast }: { toast: ToastMessage }): ReactElement {
   const styles = useStyles();
   const { system } = useServices();
   const opacity = useSpring(1, 0);
+  const top = useSafeAreaInsets().top + spacing.sm;
   const bottom = useTabBarOffset() + sizes.tabBarHeight + spacing.md;
+  const hasOpenSheet = useSheetStore(({ openSheetCount }) => openSheetCount > 0);
+  // At the bottom, it would cover a sheet's controls, or a footer that large text has enlarged.
+  const isAtTop = useIsCompact() || hasOpenSheet;
   useAnnouncement(toast.text);
 
   useEffect(() => {
@@ -35,7 +41,7 @@ function Toast({ toast }: { toast: ToastMessage }): ReactElement {
   }, [toast, system]);
 
   return (
-    <Animated.View style={[styles.toast, { bottom, opacity }]}>
+    <Animated.View style={[styles.toast, isAtTop ? { top } : { bottom }, { opacity }]}>
       <Icon {...TOAST_ICONS[toast.kind]} />
       <AppText variant="bodyStrong" color="onToast" role="alert" style={styles.text}>
         {toast.text}

@@ -7,6 +7,7 @@ import { commonStrings } from '../../constants/i18n/common';
 import { departmentStrings } from '../../constants/i18n/departments';
 import { radii, sizes, spacing } from '../../constants/theme';
 import { useDepartments } from '../../hooks/departments/use-departments';
+import { useSetting } from '../../hooks/use-settings';
 import { useStrings } from '../../hooks/use-strings';
 import { createStylesHook, useTheme } from '../../hooks/use-theme';
 import { AppList } from '../ui/AppList';
@@ -32,6 +33,7 @@ function DepartmentRow({
   const styles = useStyles();
   const strings = useStrings(departmentStrings);
   const { code, name, active } = department;
+  const isChosen = useSetting('departmentCode') === code;
   const tone = active ? 'blue' : 'grey';
   const backgroundColor = useTheme().tones[tone].tint;
   return (
@@ -46,6 +48,8 @@ function DepartmentRow({
         </View>
       }
       accessory={!active && <Chip label={strings.comingSoon} tone="grey" />}
+      trailingIcon={isChosen ? 'check' : undefined}
+      aria-selected={isChosen}
       disabled={!active}
       onPress={onPress}
     />

@@ -139,7 +139,7 @@ export function CallSheet({ target, onClose }: CallSheetProps): ReactElement {
       ) : (
         <CentreActions centre={target} onDial={dialLine} />
       )}
-      <Button variant="tinted" tone="grey" label={cancel} onPress={onClose} />
+      <Button variant="tinted" label={cancel} onPress={onClose} />
     </Sheet>
   );
 }

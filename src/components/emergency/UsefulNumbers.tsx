@@ -2,10 +2,17 @@ import { NUMBER_GROUPS, type NationalNumber } from '@parvis/content/emergency/na
 import { Fragment, memo, type ReactElement } from 'react';
 import { emergencyStrings } from '../../constants/i18n/emergency';
 import { useLanguage, useStrings } from '../../hooks/use-strings';
-import { AppText } from '../ui/AppText';
+import { bindWords } from '../../utils/bind-words';
+import type { Appearance } from '../ui/IconSquare';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
+
+const GROUP_APPEARANCES: Record<(typeof NUMBER_GROUPS)[number]['id'], Appearance> = {
+  helplines: { icon: 'support-agent', tone: 'violet' },
+  rescue: { icon: 'sos', tone: 'orange' },
+  information: { icon: 'info', tone: 'blue' },
+};
 
 interface UsefulNumbersProps {
   onSelect: (number: NationalNumber) => void;
@@ -26,14 +33,11 @@ export const UsefulNumbers = memo(function UsefulNumbers({
           return (
             <ListRow
               key={number.phone}
-              title={name}
+              {...GROUP_APPEARANCES[id]}
+              title={`${bindWords(number.phone)} · ${name}`}
               subtitle={detail}
               aria-label={`${number.phone}, ${name}, ${detail}`}
-              accessory={
-                <AppText variant="section" color="primary">
-                  {number.phone}
-                </AppText>
-              }
+              trailingIcon="call"
               onPress={() => onSelect(number)}
             />
           );

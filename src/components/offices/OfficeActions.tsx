@@ -5,7 +5,7 @@ import { locationStrings } from '../../constants/i18n/location';
 import { officeStrings } from '../../constants/i18n/offices';
 import { spacing } from '../../constants/theme';
 import { useOpenDirections } from '../../hooks/use-directions';
-import { useIsCompact } from '../../hooks/use-layout';
+import { useTextWidth } from '../../hooks/use-layout';
 import { useLinks } from '../../hooks/use-links';
 import { usePhoneCall } from '../../hooks/use-phone-call';
 import { useStrings } from '../../hooks/use-strings';
@@ -21,11 +21,18 @@ interface ActionTileProps {
   onPress: () => void;
 }
 
+/** Below this text width, the longest label no longer fits in a third of the row. */
+const THREE_COLUMN_WIDTH = 350;
+
+function useIsStacked(): boolean {
+  return useTextWidth() < THREE_COLUMN_WIDTH;
+}
+
 function ActionTile({ icon, label, onPress }: ActionTileProps): ReactElement {
   const { colors } = useTheme();
-  const isCompact = useIsCompact();
+  const isStacked = useIsStacked();
   return (
-    <Card label={label} onPress={onPress} style={isCompact ? styles.wideTile : styles.tile}>
+    <Card label={label} onPress={onPress} style={isStacked ? styles.wideTile : styles.tile}>
       <Icon name={icon} color={colors.primary} />
       <AppText variant="tile" color="primary" isCentered>
         {label}
@@ -43,7 +50,7 @@ export function OfficeActions({ office }: { office: Office }): ReactElement {
   const { failedPhone, callPhone, clearFailure } = usePhoneCall();
   const { phone, bookingUrl } = office;
   return (
-    <View style={[styles.actions, !useIsCompact() && styles.row]}>
+    <View style={[styles.actions, !useIsStacked() && styles.row]}>
       <ActionTile icon="directions" label={directions} onPress={() => openDirections(office)} />
       {phone && <ActionTile icon="call" label={strings.call} onPress={() => callPhone(phone)} />}
       {bookingUrl && (

@@ -63,6 +63,12 @@ function ServiceSection({ service, rows }: ServiceSectionProps): ReactElement {
   );
 }
 
+/** The notice of an online procedure announces the help points, so they come first. */
+function orderServices({ channel, officeServices }: Procedure): OfficeService[] {
+  if (channel !== 'online' || !officeServices.includes('digital_help')) return officeServices;
+  return ['digital_help', ...officeServices.filter((service) => service !== 'digital_help')];
+}
+
 function ResponsibleOffices({ procedure }: { procedure: Procedure }): ReactElement {
   const { enableLocation } = useStrings(officeStrings);
   const query = useOffices();
@@ -75,16 +81,16 @@ function ResponsibleOffices({ procedure }: { procedure: Procedure }): ReactEleme
   return (
     <>
       <SyncNotice query={query} />
-      {procedure.officeServices.map((service) => (
+      {rows.length > 1 && (
+        <LocationNotice positionState={positionState} permissionText={enableLocation} />
+      )}
+      {orderServices(procedure).map((service) => (
         <ServiceSection
           key={service}
           service={service}
           rows={rows.filter(({ item }) => item.services.includes(service))}
         />
       ))}
-      {rows.length > 1 && (
-        <LocationNotice positionState={positionState} permissionText={enableLocation} />
-      )}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { commonStrings } from '../../constants/i18n/common';
 import { photoStrings } from '../../constants/i18n/photos';
 import { radii, sizes, spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/use-announcement';
-import { useIsCompact } from '../../hooks/use-layout';
+import { useIsCompact, useIsNarrow } from '../../hooks/use-layout';
 import { useServices } from '../../hooks/use-session';
 import { useStrings } from '../../hooks/use-strings';
 import { createStylesHook, useTheme } from '../../hooks/use-theme';
@@ -48,7 +48,8 @@ export function PhotoField({
   const { links } = useServices();
   const strings = useStrings(photoStrings);
   const { openSettings } = useStrings(commonStrings);
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
+  const isStacked = useIsCompact() || isNarrow;
   const [state, setState] = useState<PickState>({ status: 'idle' });
   const denial = state.status === 'denied' ? strings.denied[state.source] : undefined;
   useAnnouncement(denial?.title);
@@ -85,7 +86,7 @@ export function PhotoField({
           )}
         </View>
       )}
-      <View style={[styles.sources, !isCompact && styles.row]}>
+      <View style={[styles.sources, !isStacked && styles.row]}>
         {SOURCES.map(({ source, icon }) => {
           const isBusy = state.status === 'busy' && state.source === source;
           return (
@@ -95,7 +96,7 @@ export function PhotoField({
               aria-busy={isBusy}
               disabled={state.status === 'busy'}
               onPress={() => void openSource(source)}
-              style={[styles.source, !isCompact && styles.column, !uri && styles.emptySource]}
+              style={[styles.source, !isStacked && styles.column, !uri && styles.emptySource]}
             >
               {isBusy ? (
                 <ActivityIndicator color={colors.primary} style={styles.spinner} aria-hidden />

@@ -9,12 +9,12 @@ import { QueueNotice } from './QueueNotice';
 
 /** What the resident should expect next, or how the report ended. */
 export function StatusNotice({ report, now }: { report: Report; now: Date }): ReactElement {
-  const { queue, refusals, deadline, resolution } = useStrings(reportStrings);
+  const { refusalTitle, refusals, deadline, resolution } = useStrings(reportStrings);
   const language = useLanguage();
   const { status, refusal, deadlineAt, resolutionNote } = report;
 
   if (refusal)
-    return <Notice icon="error" tone="red" title={queue.title} text={refusals[refusal]} />;
+    return <Notice icon="error" tone="red" title={refusalTitle} text={refusals[refusal]} />;
   if (deadlineAt === null) return <QueueNotice localId={report.localId} now={now} />;
   if (status === 'closed' || status === 'rejected') {
     return (

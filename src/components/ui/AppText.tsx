@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { typography, type ColorName, type ToneName } from '../../constants/theme';
+import { MAX_FONT_SCALE, typography, type ColorName, type ToneName } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 
 export interface AppTextProps extends TextProps {
@@ -24,7 +24,7 @@ export function AppText({
   const { colors, tones } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         variantStyles[variant],

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { alertColors, radii, sizes, spacing, type ToneName } from '../../constants/theme';
-import { useIsNarrow } from '../../hooks/use-layout';
+import { useTextWidth } from '../../hooks/use-layout';
 import { useTheme } from '../../hooks/use-theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-/** In a narrow window, a label this long needs the icon's room to stay on one line. */
-const LONG_LABEL_LENGTH = 24;
+/** Estimates, in points at the default font scale, for whether a label fits beside its icon. */
+const CHARACTER_WIDTH = 8.2;
+const ICON_AND_MARGIN_WIDTH = 120;
 
 export interface ButtonProps {
   label: string;
@@ -34,7 +35,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors, tones } = useTheme();
-  const isIconVisible = !useIsNarrow() || label.length < LONG_LABEL_LENGTH;
+  const isIconVisible = label.length * CHARACTER_WIDTH + ICON_AND_MARGIN_WIDTH <= useTextWidth();
   const { background, text } = {
     primary: { background: colors.primary, text: colors.onPrimary },
     danger: alertColors.red,

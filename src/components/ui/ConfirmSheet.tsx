@@ -27,7 +27,7 @@ export function ConfirmSheet({
       <AppText color="textMuted">{text}</AppText>
       {children}
       <Button {...confirm} />
-      <Button variant="tinted" tone="grey" label={cancel} onPress={onClose} />
+      <Button variant="tinted" label={cancel} onPress={onClose} />
     </Sheet>
   );
 }

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { radii, spacing, type ToneName } from '../../constants/theme';
+import { useIsCompact, useIsNarrow } from '../../hooks/use-layout';
 import { createStylesHook, useTheme } from '../../hooks/use-theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
+import { IconSquare } from './IconSquare';
 
 interface EmptyStateProps {
   /** The illustration: a main icon, then two small ones. */
@@ -15,6 +17,27 @@ interface EmptyStateProps {
   action?: ButtonProps;
 }
 
+function Illustration({
+  icons,
+  tone,
+}: Required<Pick<EmptyStateProps, 'icons' | 'tone'>>): ReactElement {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  return (
+    <View style={[styles.circle, { backgroundColor: tones[tone].tint }]}>
+      <View style={styles.tile}>
+        <Icon name={icons[0]} color={tones[tone].foreground} size={44} />
+      </View>
+      <View style={[styles.secondaryIcon, styles.topRight]}>
+        <Icon name={icons[1]} color={tones.teal.foreground} />
+      </View>
+      <View style={[styles.secondaryIcon, styles.bottomLeft]}>
+        <Icon name={icons[2]} color={tones.blue.foreground} />
+      </View>
+    </View>
+  );
+}
+
 export function EmptyState({
   icons,
   tone = 'blue',
@@ -23,20 +46,17 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  const { tones } = useTheme();
+  const isNarrow = useIsNarrow();
+  const isSpaceLimited = useIsCompact() || isNarrow;
   return (
     <View style={styles.state}>
-      <View style={[styles.circle, { backgroundColor: tones[tone].tint }]}>
-        <View style={styles.tile}>
-          <Icon name={icons[0]} color={tones[tone].foreground} size={44} />
+      {isSpaceLimited ? (
+        <View style={styles.icon}>
+          <IconSquare icon={icons[0]} tone={tone} />
         </View>
-        <View style={[styles.secondaryIcon, styles.topRight]}>
-          <Icon name={icons[1]} color={tones.teal.foreground} />
-        </View>
-        <View style={[styles.secondaryIcon, styles.bottomLeft]}>
-          <Icon name={icons[2]} color={tones.blue.foreground} />
-        </View>
-      </View>
+      ) : (
+        <Illustration icons={icons} tone={tone} />
+      )}
       <AppText variant="heading" role="heading" isCentered>
         {title}
       </AppText>
@@ -59,6 +79,7 @@ const useStyles = createStylesHook(({ colors, cardShadow }) => {
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.xxl,
     },
+    icon: { alignSelf: 'center' },
     circle: {
       ...centered,
       alignSelf: 'center',

@@ -4,7 +4,7 @@ import { spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useTheme } from '../../hooks/use-theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { LineIcon } from './LineIcon';
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   const { tones } = useTheme();
@@ -12,7 +12,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   if (!message) return null;
   return (
     <View style={styles.row}>
-      <Icon name="error" color={tones.red.foreground} size={18} />
+      <LineIcon variant="detail" name="error" color={tones.red.foreground} size={18} />
       <AppText variant="detail" tone="red" role="alert" style={styles.message}>
         {message}
       </AppText>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/use-layout';
 import { createStylesHook } from '../../hooks/use-theme';
 import { AppText } from './AppText';
 import { TAB_ROLE, Touchable } from './Touchable';
@@ -11,13 +12,38 @@ export interface SelectorProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** A scrolling row of exclusive choices that extends through the screen's gutters. */
+/** Exclusive choices in a row that scrolls through the gutters, or wraps under very large text. */
 export function FilterChips<Value extends string>({
   options,
   value,
   onChange,
 }: SelectorProps<Value>): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompact();
+  const chips = options.map((option) => {
+    const isSelected = option.value === value;
+    return (
+      <Touchable
+        key={option.value}
+        role={TAB_ROLE}
+        aria-selected={isSelected}
+        hitSlop={spacing.xs}
+        onPress={() => onChange(option.value)}
+        style={[styles.chip, isSelected && styles.selectedChip]}
+      >
+        <AppText variant="detailStrong" color={isSelected ? 'onPrimary' : 'text'}>
+          {option.label}
+        </AppText>
+      </Touchable>
+    );
+  });
+
+  if (isCompact)
+    return (
+      <View role="tablist" style={styles.wrapped}>
+        {chips}
+      </View>
+    );
   return (
     <ScrollView
       horizontal
@@ -27,23 +53,7 @@ export function FilterChips<Value extends string>({
       style={styles.scroll}
       contentContainerStyle={styles.content}
     >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role={TAB_ROLE}
-            aria-selected={isSelected}
-            hitSlop={spacing.xs}
-            onPress={() => onChange(option.value)}
-            style={[styles.chip, isSelected && styles.selectedChip]}
-          >
-            <AppText variant="detailStrong" color={isSelected ? 'onPrimary' : 'text'}>
-              {option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {chips}
     </ScrollView>
   );
 }
@@ -56,9 +66,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     marginVertical: -spacing.xs,
   },
   content: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingVertical: spacing.xs },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   chip: {
     minHeight: 40,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: 13,
     justifyContent: 'center',
     borderRadius: radii.pill,
     borderWidth: 1,

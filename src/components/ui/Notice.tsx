@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, type ToneName } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { type IconName } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Touchable } from './Touchable';
 
 interface NoticeProps {
@@ -18,7 +19,7 @@ export function Notice({ icon, tone = 'blue', title, text, action }: NoticeProps
   const { foreground, tint } = useTheme().tones[tone];
   return (
     <View style={[styles.notice, { backgroundColor: tint }]}>
-      <Icon name={icon} color={foreground} size={22} />
+      <LineIcon variant="detail" name={icon} color={foreground} size={22} />
       <View style={styles.body}>
         {title ? (
           <AppText variant="detailStrong" tone={tone}>

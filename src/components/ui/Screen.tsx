@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../../constants/i18n/common';
@@ -11,10 +11,16 @@ import { AppRefreshControl } from './AppRefreshControl';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** About the height of a heading. */
+const SCROLLED_OFFSET = 40;
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
 interface ScreenProps {
   children: ReactNode;
   /** Shown beside the back button. */
   title?: string;
+  /** Replaces `title` once the content, which starts with the same heading, has scrolled. */
+  scrolledTitle?: string;
   headerAction?: ReactNode;
   /** Defaults to true, except on a tab. */
   hasHeader?: boolean;
@@ -29,6 +35,7 @@ interface ScreenProps {
 export function Screen({
   children,
   title,
+  scrolledTitle,
   headerAction,
   hasHeader,
   footer,
@@ -42,6 +49,9 @@ export function Screen({
   const contentPadding = useContentPadding();
   const isTabScreen = useIsTabScreen();
   const { back } = useStrings(commonStrings);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const headerTitle = (isScrolled && scrolledTitle) || title;
+  const isHeaderVisible = hasHeader ?? !isTabScreen;
 
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
@@ -49,13 +59,13 @@ export function Screen({
       behavior="padding"
       style={[styles.screen, { paddingTop: insets.top + spacing.sm }]}
     >
-      {(hasHeader ?? !isTabScreen) && (
-        <View style={styles.header}>
+      {isHeaderVisible && (
+        <View style={[styles.header, isScrolled && styles.scrolledHeader]}>
           <IconButton icon="arrow-back" label={back} onPress={() => navigation.goBack()} />
           <View style={styles.title}>
-            {title ? (
-              <AppText variant="bodyStrong" role="heading" numberOfLines={2}>
-                {title}
+            {headerTitle ? (
+              <AppText variant="bodyStrong" role="heading" numberOfLines={title ? 2 : 1}>
+                {headerTitle}
               </AppText>
             ) : null}
           </View>
@@ -65,6 +75,10 @@ export function Screen({
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
+          onScroll={({ nativeEvent }) =>
+            setIsScrolled(isHeaderVisible && nativeEvent.contentOffset.y > SCROLLED_OFFSET)
+          }
+          scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, contentPadding]}
           refreshControl={onRefresh && <AppRefreshControl onRefresh={onRefresh} />}
@@ -90,8 +104,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: sizes.gutter,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.md - 1,
+    borderBottomWidth: 1,
+    borderBottomColor: 'transparent',
   },
+  scrolledHeader: { borderBottomColor: colors.border },
   title: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md },
   list: { flex: 1 },

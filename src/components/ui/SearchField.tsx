@@ -1,7 +1,8 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import { commonStrings } from '../../constants/i18n/common';
-import { radii, sizes, spacing, typography } from '../../constants/theme';
+import { MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/use-layout';
 import { useStrings } from '../../hooks/use-strings';
 import { createStylesHook, useTheme } from '../../hooks/use-theme';
 import { Icon } from './Icon';
@@ -10,7 +11,7 @@ import { IconButton } from './IconButton';
 const MAX_QUERY_LENGTH = 100;
 
 interface SearchFieldProps {
-  /** Both the placeholder and the accessible name. */
+  /** The accessible name, and the placeholder unless the text is very large. */
   label: string;
   value: string;
   onChangeText: (value: string) => void;
@@ -20,7 +21,8 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChangeText, ref }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { clearSearch } = useStrings(commonStrings);
+  const { search, clearSearch } = useStrings(commonStrings);
+  const isCompact = useIsCompact();
   return (
     <View style={styles.field}>
       <Icon name="search" color={colors.textMuted} />
@@ -28,12 +30,12 @@ export function SearchField({ label, value, onChangeText, ref }: SearchFieldProp
         ref={ref}
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isCompact ? search : label}
         placeholderTextColor={colors.textMuted}
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"

@@ -87,8 +87,10 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-              <View style={styles.header}>
-                <View style={styles.titles}>
+              <View style={isCompact ? styles.stackedHeader : styles.header}>
+                <View
+                  style={[styles.titles, isCompact ? styles.stackedTitles : styles.inlineTitles]}
+                >
                   <AppText variant={isCompact ? 'section' : 'heading'} role="heading">
                     {title}
                   </AppText>
@@ -121,5 +123,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   content: { gap: spacing.md, paddingHorizontal: sizes.gutter + spacing.xs },
   header: { flexDirection: 'row', gap: spacing.sm },
-  titles: { flex: 1, justifyContent: 'center', gap: 2 },
+  stackedHeader: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
+  titles: { justifyContent: 'center', gap: 2 },
+  inlineTitles: { flex: 1 },
+  stackedTitles: { alignSelf: 'stretch' },
 }));

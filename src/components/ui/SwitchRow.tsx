@@ -20,7 +20,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colors.inputBorder, true: colors.primary }}
-          thumbColor={colors.surface}
+          thumbColor={isOn ? colors.onPrimary : colors.onHero}
           ios_backgroundColor={colors.inputBorder}
         />
       }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, type ToneName } from '../../constants/theme';
-import { useIsCompact } from '../../hooks/use-layout';
+import { useIsCompact, useIsNarrow } from '../../hooks/use-layout';
 import { useTheme } from '../../hooks/use-theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -18,9 +18,11 @@ interface TabHeaderProps {
 export function TabHeader({ icon, tone, title, subtitle, action }: TabHeaderProps): ReactElement {
   const { colors, tones } = useTheme();
   const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
+  const isIconVisible = !isCompact && !(isNarrow && action);
   return (
     <View style={[styles.header, { backgroundColor: tones[tone].tint }]}>
-      {!isCompact && (
+      {isIconVisible && (
         <View style={[styles.circle, { backgroundColor: tones[tone].foreground }]}>
           <Icon name={icon} color={colors.surface} />
         </View>

@@ -1,6 +1,6 @@
 import { useState, type ComponentType, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { radii, sizes, spacing, typography } from '../../constants/theme';
+import { MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../hooks/use-theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
@@ -34,7 +34,7 @@ export function TextField({
         aria-label={label}
         accessibilityHint={error ?? hint}
         placeholderTextColor={colors.textMuted}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

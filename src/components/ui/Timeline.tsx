@@ -5,7 +5,7 @@ import { spacing } from '../../constants/theme';
 import { useStrings } from '../../hooks/use-strings';
 import { createStylesHook, useTheme } from '../../hooks/use-theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { LineIcon } from './LineIcon';
 
 export interface TimelineStep {
   title: string;
@@ -31,7 +31,8 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactElement {
             style={styles.step}
           >
             <View style={styles.markerColumn}>
-              <Icon
+              <LineIcon
+                variant="bodyStrong"
                 name={isDone ? 'check-circle' : 'radio-button-unchecked'}
                 color={isDone ? tones.green.foreground : colors.inputBorder}
                 size={26}

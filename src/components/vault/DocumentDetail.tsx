@@ -47,8 +47,8 @@ export function DocumentDetail({ document }: { document: VaultDocument }): React
       </AppText>
       <StatusChips document={document} now={now} />
       {problem && <DocumentProblemNotice documentId={documentId} problem={problem} />}
-      {isDue && <RenewalCard document={document} now={now} />}
       {hasKey && <DocumentPhotos record={document} />}
+      {isDue && <RenewalCard document={document} now={now} />}
       <DocumentFacts document={document} now={now} />
       {!isDue && filingWindowText && (
         <Notice icon="date-range" title={filingWindow.title} text={filingWindowText} />

@@ -68,8 +68,8 @@ export function DocumentRow({ document, hasBeenViewed, now }: DocumentRowProps):
       onPress={() => navigation.navigate('VaultDocument', { documentId: id })}
     >
       <View style={styles.footer}>
-        <StatusChips document={document} now={now} />
         {isCompact && thumbnail}
+        <StatusChips document={document} now={now} />
       </View>
     </ListRow>
   );

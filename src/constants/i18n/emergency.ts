@@ -1,3 +1,4 @@
+import { bindWords } from '../../utils/bind-words';
 import { defineDictionary } from './dictionary';
 
 export const emergencyStrings = defineDictionary(
@@ -10,7 +11,7 @@ export const emergencyStrings = defineDictionary(
       'Les centres du département n’ont pas pu être chargés. Les numéros nationaux restent joignables.',
     farFromCentres: 'Vous êtes loin de ces centres. Le 112 joint les secours là où vous êtes.',
     allCentres: 'Tous les centres de secours',
-    localNumbersTitle: 'Dans votre département',
+    localNumbersTitle: 'Pour votre département',
     groups: {
       helplines: 'Numéros utiles',
       rescue: 'Secours spécialisés',
@@ -24,7 +25,7 @@ export const emergencyStrings = defineDictionary(
       accuracy: (distance: string) => `à ${distance} près`,
     },
     call: {
-      confirm: (phone: string) => `Appeler le ${phone}`,
+      confirm: (phone: string) => `Appeler le ${bindWords(phone)}`,
       confirmSms: (phone: string) => `Écrire au ${phone}`,
       noPublicLine: (phone: string) =>
         `Ce centre n’a pas de ligne publique : l’appel passe par le ${phone}.`,
@@ -69,7 +70,7 @@ export const emergencyStrings = defineDictionary(
       'The department’s centres could not be loaded. The national numbers still work.',
     farFromCentres: 'You are far from these centres. 112 reaches help wherever you are.',
     allCentres: 'All emergency centres',
-    localNumbersTitle: 'In your department',
+    localNumbersTitle: 'For your department',
     groups: { helplines: 'Useful numbers', rescue: 'Specialised rescue', information: 'Advice' },
     viaNationalNumber: (phone) => `Reached through ${phone}`,
     position: {
@@ -79,7 +80,7 @@ export const emergencyStrings = defineDictionary(
       accuracy: (distance) => `within ${distance}`,
     },
     call: {
-      confirm: (phone) => `Call ${phone}`,
+      confirm: (phone) => `Call ${bindWords(phone)}`,
       confirmSms: (phone) => `Text ${phone}`,
       noPublicLine: (phone) => `This centre has no public line: the call goes to ${phone}.`,
       mayBeUnanswered: (phone) => `This line may go unanswered. In an emergency, call ${phone}.`,

@@ -176,9 +176,9 @@ export const licenceStrings = defineDictionary(
     lookup: {
       title: 'Exam result and production',
       nephLabel: `NEPH number (${NEPH_LENGTH} characters)`,
-      nephHint: 'It is on your registration certificate and on the back of your licence.',
+      nephHint: 'It is on your driving test enrolment certificate and on the back of your licence.',
       errors: {
-        empty: 'Enter the NEPH number from your registration certificate.',
+        empty: 'Enter the NEPH number from your driving test enrolment certificate.',
         characters: 'A NEPH has only digits and letters.',
         length: (count) => `A NEPH has ${NEPH_LENGTH} characters: you entered ${count}.`,
       },
@@ -223,7 +223,7 @@ export const licenceStrings = defineDictionary(
         rateLimited: { title: 'Too many look-ups', text: 'Try again in an hour.' },
         noRecord: {
           title: 'No file has this number',
-          text: 'Compare it with the one on your registration certificate.',
+          text: 'Compare it with the one on your driving test enrolment certificate.',
         },
       },
     },

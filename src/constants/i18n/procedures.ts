@@ -6,6 +6,7 @@ export const procedureStrings = defineDictionary(
     subtitle: (count: number) => `${count} fiches, même hors ligne`,
     search: 'Rechercher une démarche',
     allOffices: 'Tous les guichets',
+    offices: 'Guichets',
     allCategories: 'Toutes',
     categories: {
       identity: 'Identité',
@@ -34,7 +35,7 @@ export const procedureStrings = defineDictionary(
     showDocuments: (count: number) => (count > 1 ? `Voir mes ${count} pièces` : 'Voir ma pièce'),
     documents: 'Vos pièces',
     progress: (doneCount: number, totalCount: number) =>
-      `${doneCount} ${doneCount > 1 ? 'prêtes' : 'prête'} sur ${totalCount}`,
+      `${doneCount} ${doneCount > 1 ? 'pièces' : 'pièce'} sur ${totalCount}`,
     obtainOnline: (label: string) => `Obtenir en ligne : ${label}`,
     completeTitle: 'Votre dossier est complet',
     completeText: 'Toutes les pièces de votre liste sont prêtes.',
@@ -59,6 +60,7 @@ export const procedureStrings = defineDictionary(
     subtitle: (count) => `${count} guides, even offline`,
     search: 'Search procedures',
     allOffices: 'All offices',
+    offices: 'Offices',
     allCategories: 'All',
     categories: {
       identity: 'Identity',

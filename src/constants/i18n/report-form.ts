@@ -14,7 +14,7 @@ export const reportFormStrings = defineDictionary(
     saved: 'Enregistré, en attente d’envoi',
     privacy: `Envoyé sans votre nom à la préfecture, qui le conserve ${RETENTION_DAY_COUNT} jours. Évitez les visages et les données personnelles.`,
     emergency: {
-      text: 'Pas pour les urgences.',
+      text: 'Une urgence ? N’attendez pas.',
       call: 'Appeler le 112',
     },
     quota: {
@@ -37,7 +37,7 @@ export const reportFormStrings = defineDictionary(
       unavailableTitle: 'Position introuvable',
       unavailableText: 'Vérifiez que la localisation est activée, ou saisissez l’adresse.',
       address: 'Adresse',
-      optionalAddress: 'Adresse (facultative)',
+      optionalAddress: 'Adresse (facultatif)',
       addressPlaceholder: 'Rue ou lieu-dit, commune',
       error: 'Saisissez l’adresse, ou utilisez votre position.',
     },
@@ -48,7 +48,7 @@ export const reportFormStrings = defineDictionary(
       counter: (count: number) => `${count} sur ${MAX_DESCRIPTION_LENGTH}`,
       error: `La description doit compter de ${MIN_DESCRIPTION_LENGTH} à ${MAX_DESCRIPTION_LENGTH} caractères.`,
     },
-    photo: 'Photo (facultative)',
+    photo: 'Photo (facultatif)',
     draft: {
       kept: 'Brouillon enregistré sur ce téléphone',
       discard: 'Supprimer le brouillon',
@@ -64,7 +64,7 @@ export const reportFormStrings = defineDictionary(
     saved: 'Saved, waiting to be sent',
     privacy: `Sent without your name to the prefecture, which keeps it for ${RETENTION_DAY_COUNT} days. Leave out faces and personal details.`,
     emergency: {
-      text: 'Not for emergencies.',
+      text: 'An emergency? Do not wait.',
       call: 'Call 112',
     },
     quota: {

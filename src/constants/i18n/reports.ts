@@ -53,6 +53,7 @@ export const reportStrings = defineDictionary(
         `Le service demande de patienter (${MAX_REPORT_COUNT_PER_WINDOW} signalements par heure au plus). Prochain essai ${time}.`,
       sendNow: 'Envoyer maintenant',
     },
+    refusalTitle: 'Signalement à corriger',
     refusals: {
       content: 'Le service a refusé le texte ou le lieu. Corrigez-le, puis renvoyez-le.',
       photo: 'Le service a refusé la photo. Changez-la ou retirez-la, puis renvoyez-le.',
@@ -85,7 +86,7 @@ export const reportStrings = defineDictionary(
     },
     deletion: {
       action: 'Supprimer le signalement',
-      title: 'Confirmer la suppression',
+      title: 'Supprimer ce signalement ?',
       unsentText: 'Il ne sera plus envoyé. Un envoi déjà commencé peut toutefois aboutir.',
       sentText: 'Il disparaîtra de ce téléphone. La préfecture garde son exemplaire.',
       done: 'Signalement supprimé',
@@ -145,6 +146,7 @@ export const reportStrings = defineDictionary(
         `The service asked to wait (at most ${MAX_REPORT_COUNT_PER_WINDOW} reports an hour). Next attempt ${time}.`,
       sendNow: 'Send now',
     },
+    refusalTitle: 'This report needs a change',
     refusals: {
       content: 'The service refused the text or the location. Correct it, then send it again.',
       photo: 'The service refused the photo. Change or remove it, then send the report again.',

@@ -24,7 +24,7 @@ export function OfficeDetailScreen({
 
   if (office) {
     return (
-      <Screen onRefresh={query.refetch}>
+      <Screen scrolledTitle={office.name} onRefresh={query.refetch}>
         <SyncNotice query={query} />
         <OfficeSummary office={office} />
         <OfficeActions office={office} />
@@ -33,7 +33,7 @@ export function OfficeDetailScreen({
       </Screen>
     );
   }
-  if (query.isFetching) {
+  if (query.isPending || query.isFetching) {
     return (
       <Screen>
         <SkeletonBlock height={150} radius={radii.card} />

@@ -33,6 +33,7 @@ function ProcedureDetail({ procedure }: { procedure: Procedure }): ReactElement 
 
   return (
     <Screen
+      scrolledTitle={procedure.title}
       headerAction={
         <IconButton
           icon="ios-share"

@@ -5,11 +5,11 @@ import {
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { OfficesButton } from '../../components/offices/OfficesButton';
 import { ProcedureList } from '../../components/procedures/ProcedureList';
 import { AppText } from '../../components/ui/AppText';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { FilterChips } from '../../components/ui/FilterChips';
-import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
 import { SectionHeader } from '../../components/ui/SectionHeader';
@@ -55,13 +55,7 @@ export function ProceduresScreen({
         tone="blue"
         title={strings.title}
         subtitle={strings.subtitle(procedures.length)}
-        action={
-          <IconButton
-            icon="place"
-            label={strings.allOffices}
-            onPress={() => navigation.getParent()?.navigate('Offices')}
-          />
-        }
+        action={<OfficesButton />}
       />
       <SearchField
         ref={searchFieldRef}

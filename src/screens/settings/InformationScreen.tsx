@@ -8,6 +8,7 @@ import { Screen } from '../../components/ui/Screen';
 import { informationStrings } from '../../constants/i18n/information';
 import { settingsStrings } from '../../constants/i18n/settings';
 import { spacing } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/use-layout';
 import { useStrings } from '../../hooks/use-strings';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -15,11 +16,12 @@ export function InformationScreen({ route }: ScreenProps<'Information'>): ReactE
   const { page } = route.params;
   const { pages } = useStrings(settingsStrings);
   const { headline, sections } = useStrings(informationStrings)[page];
+  const isCompact = useIsCompact();
   return (
     <Screen title={pages[page]}>
       <HeroCard>
         <Logo size={46} />
-        <AppText variant="heading" color="onHero">
+        <AppText variant={isCompact ? 'section' : 'heading'} color="onHero">
           {headline}
         </AppText>
         {page === 'about' && (

@@ -2,12 +2,8 @@ import { PROCEDURES } from '@parvis/content/procedures/catalogue';
 import { createPaddedPdf } from '../../../dev/stand-ins/mail/padded-pdf';
 import { saveBlankForm } from '../../../functions/src/forms/repository';
 import { publishProcedures } from '../../../functions/src/procedures/publish';
-import {
-  extractPdfText,
-  importFiles,
-  startMailingServer,
-  THREE_FORM_CASE,
-} from '../../support/forms-email';
+import { importFiles, startMailingServer, THREE_FORM_CASE } from '../../support/forms-email';
+import { extractPdfText } from '../../support/forms/pdf';
 
 const SALE_FORM_URL = PROCEDURES.find(({ id }) => id === 'vehicle-sale').forms[0].url;
 

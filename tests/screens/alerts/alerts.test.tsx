@@ -205,8 +205,8 @@ describe('the detail', () => {
       [
         'Red alert · Crue de l’Isère',
         'Area: Grenoble (Isère)',
-        'Start: 11 January 2027, 06:00',
-        'End: 12 January 2027, 09:00',
+        'Start: 11\u00A0January 2027, 06:00',
+        'End: 12\u00A0January 2027, 09:00',
         '',
         'La rivière déborde.',
         '• Évacuez les quais.',

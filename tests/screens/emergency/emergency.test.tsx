@@ -26,7 +26,7 @@ const CONTACTS = [
   }),
 ];
 
-const neverSettle = () => new Promise(() => undefined);
+const createPendingPromise = () => new Promise(() => undefined);
 
 async function launchEmergency({ permission = 'granted', answer = CONTACTS, getPosition } = {}) {
   const phone = await createPhone({ language: 'en', routes: { [ROUTE]: answer } });
@@ -38,7 +38,10 @@ async function launchEmergency({ permission = 'granted', answer = CONTACTS, getP
 
 describe('national numbers', () => {
   it('can be dialled while neither the server nor the position answers', async () => {
-    const phone = await launchEmergency({ answer: neverSettle, getPosition: neverSettle });
+    const phone = await launchEmergency({
+      answer: createPendingPromise,
+      getPosition: createPendingPromise,
+    });
     await press(/^112,/);
     await press('Call 112');
     expect(phone.links.openUrl).toHaveBeenCalledWith('tel:112');
@@ -102,7 +105,7 @@ describe('114', () => {
   });
 
   it('opens an empty SMS while the position is unknown', async () => {
-    const phone = await launchEmergency({ getPosition: neverSettle });
+    const phone = await launchEmergency({ getPosition: createPendingPromise });
     await press(/^114,/);
     await press('Text 114');
     expect(phone.links.openUrl).toHaveBeenCalledWith('sms:114');
@@ -137,7 +140,7 @@ describe('location', () => {
   });
 
   it('times out if no position arrives', async () => {
-    await launchEmergency({ getPosition: neverSettle });
+    await launchEmergency({ getPosition: createPendingPromise });
     expect(
       await screen.findByText('Position not found.', {}, { timeout: 40_000 }),
     ).toBeOnTheScreen();

@@ -21,7 +21,7 @@ const FAILURE_MESSAGE = 'Could not send, try later';
 const acceptRequest = (_request, response) => response.json({ status: 'sent' });
 const dropConnection = (request) => request.socket.destroy();
 
-function refuseWith(status, error = {}, headers = {}) {
+function createRefusalHandler(status, error = {}, headers = {}) {
   return (_request, response) =>
     response
       .status(status)
@@ -170,7 +170,7 @@ describe('the address', () => {
 
   it('is not stored if the server refuses it', async () => {
     const phone = await openSheet({
-      handlers: [refuseWith(400, { code: 'invalid_email', field: 'email' })],
+      handlers: [createRefusalHandler(400, { code: 'invalid_email', field: 'email' })],
     });
     await press('Remember my address', 'checkbox');
     await submitEmail();
@@ -220,12 +220,12 @@ describe('sending', () => {
   it('reports a failure that comes after the sheet is closed', async () => {
     const { answerRequest } = await startHeldSend();
     await press('Close');
-    answerRequest(refuseWith(400, { field: 'email' }));
+    answerRequest(createRefusalHandler(400, { field: 'email' }));
     expect(await screen.findByText('Could not send to this address')).toBeOnTheScreen();
   });
 
   it.each([
-    ['a 503', refuseWith(503)],
+    ['a 503', createRefusalHandler(503)],
     ['a network error', dropConnection],
   ])('retries with the same key after %s', async (_name, handler) => {
     const phone = await openSheet({ handlers: [handler, acceptRequest] });
@@ -236,7 +236,7 @@ describe('sending', () => {
   });
 
   it('gives up after two attempts, with the address still in the field', async () => {
-    const phone = await openSheet({ handlers: [refuseWith(503)] });
+    const phone = await openSheet({ handlers: [createRefusalHandler(503)] });
     await submitEmail();
     await screen.findByText(FAILURE_MESSAGE);
     expect(phone.api.listRequests(ROUTE)).toHaveLength(2);
@@ -244,7 +244,7 @@ describe('sending', () => {
   });
 
   it('shows a failure as a toast too', async () => {
-    await openSheet({ handlers: [refuseWith(503)] });
+    await openSheet({ handlers: [createRefusalHandler(503)] });
     await submitEmail();
     const toast = await screen.findByRole('alert', { includeHiddenElements: true });
     expect(toast).toHaveTextContent(FAILURE_MESSAGE);
@@ -260,7 +260,7 @@ describe('sending', () => {
   });
 
   it('takes a new key when the resident sends again after an unconfirmed delivery', async () => {
-    const handler = refuseWith(503, { code: 'delivery_unconfirmed' });
+    const handler = createRefusalHandler(503, { code: 'delivery_unconfirmed' });
     const phone = await openSheet({ handlers: [handler, handler, acceptRequest] });
     await submitEmail();
     await screen.findByText(/Check your inbox/);
@@ -270,7 +270,7 @@ describe('sending', () => {
   });
 
   it('shows a 400 for the address inline, without a retry', async () => {
-    const phone = await openSheet({ handlers: [refuseWith(400, { field: 'email' })] });
+    const phone = await openSheet({ handlers: [createRefusalHandler(400, { field: 'email' })] });
     await submitEmail();
     await screen.findByText(/^This address was refused/);
     expect(phone.api.listRequests(ROUTE)).toHaveLength(1);
@@ -284,13 +284,15 @@ describe('sending', () => {
 
   it('says when a rate limit ends', async () => {
     setSystemTime('2027-01-11T09:00:10+01:00');
-    await openSheet({ handlers: [refuseWith(429, {}, { 'Retry-After': '720' })] });
+    await openSheet({ handlers: [createRefusalHandler(429, {}, { 'Retry-After': '720' })] });
     await submitEmail();
     expect(await screen.findByText(/^You can send again at 09:13\./)).toBeOnTheScreen();
   });
 
   it('refetches the catalogue when the server does not know an answer', async () => {
-    const phone = await openSheet({ handlers: [refuseWith(400, { code: 'unknown_answer' })] });
+    const phone = await openSheet({
+      handlers: [createRefusalHandler(400, { code: 'unknown_answer' })],
+    });
     const countFetches = () => phone.api.listRequests('GET /procedures').length;
     await waitFor(() => expect(countFetches()).toBeGreaterThan(0));
     await typeText(LABEL, EMAIL);

@@ -122,7 +122,9 @@ describe('after one background sync', () => {
   ])('the cached offices show while the server %s', async (_, answer, expectedNotice) => {
     const phone = await launchWithOffices();
     await waitFor(async () => {
-      const cachedQueries = await accessDatabase(phone, listCachedQueries);
+      const cachedQueries = await accessDatabase(phone, (database) =>
+        listCachedQueries(database, ['offices']),
+      );
       expect(cachedQueries.map(({ queryKey }) => queryKey[0])).toContain('offices');
     });
     phone.api.routes['GET /offices'] = answer;

@@ -1,5 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createPhone, launchApp, press, pressTab, restartApp, typeText } from '../../support/app';
+import { listCachedQueries, saveCachedQuery } from '../../../src/storage/query-cache';
+import {
+  accessDatabase,
+  createPhone,
+  launchApp,
+  press,
+  pressTab,
+  restartApp,
+  typeText,
+} from '../../support/app';
 import { getProcedure } from '../../support/procedures';
 
 const RENEWAL_PATH = 'procedures/passport-adult-renewal';
@@ -169,6 +178,16 @@ describe('the detail', () => {
     expect(screen.queryByLabelText('Adresse e-mail')).toBeNull();
   });
 
+  it('opens a link to a procedure that only the cached catalogue has', async () => {
+    const phone = await createPhone();
+    const data = [{ ...renewal, id: 'published-later', title: 'Démarche publiée' }];
+    await accessDatabase(phone, (database) =>
+      saveCachedQuery(database, { queryKey: ['procedures'], data, updatedAt: Date.now() }),
+    );
+    await launchApp(phone, 'procedures/published-later');
+    expect(screen.getByText('Démarche publiée')).toBeOnTheScreen();
+  });
+
   it('explains a link to a procedure that does not exist', async () => {
     await launchApp(await createPhone(), 'procedures/withdrawn');
     expect(await screen.findByText('Cette démarche n’existe plus')).toBeOnTheScreen();
@@ -180,8 +199,23 @@ describe('Home', () => {
     const phone = await openRenewal();
     await press('Photo d’identité', 'checkbox');
     await restartApp(phone);
-    await press('À reprendre, Renouveler un passeport, 1 prête sur 5');
+    await press('À reprendre, Renouveler un passeport, 1 pièce sur 5');
     expect(await findCheckbox('Photo d’identité')).toBeChecked();
+  });
+
+  it('shows the resume card on its first frame', async () => {
+    const phone = await openRenewal();
+    await press('Photo d’identité', 'checkbox');
+    await waitFor(async () => {
+      const [summary] = await accessDatabase(phone, (database) =>
+        listCachedQueries(database, ['resumeSummary']),
+      );
+      expect(summary.data.doneCount).toBe(1);
+    });
+    jest.spyOn(globalThis, 'requestAnimationFrame').mockReturnValue(0);
+    await restartApp(phone);
+    expect(screen.getByText('À reprendre')).toBeOnTheScreen();
+    jest.mocked(requestAnimationFrame).mockRestore();
   });
 
   it('opens the department’s website', async () => {

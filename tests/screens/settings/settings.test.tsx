@@ -81,7 +81,7 @@ describe('preferences', () => {
   it('keeps the department when the server’s list omits it', async () => {
     const departments = departmentsWithSavoie.filter(({ code }) => code !== '38');
     await openSettings({ routes: { 'GET /departments': departments } });
-    await press(/^Département/);
+    await press('Département');
     expect(
       await screen.findByRole('button', { name: /Savoie/, disabled: false }),
     ).toBeOnTheScreen();

@@ -24,7 +24,7 @@ async function setUpPhone(vaultLock) {
   documentId = (await storeDocument(phone, { type: 'passport', label: 'Inès' })).id;
 }
 
-async function leaveAndReturn() {
+async function cycleAppState() {
   await setAppState('background');
   await setAppState('active');
 }
@@ -47,11 +47,20 @@ describe('with the lock on', () => {
     expect(createCipher).not.toHaveBeenCalled();
   });
 
+  it('decrypts nothing ahead of the vault’s opening', async () => {
+    const createCipher = jest.spyOn(phone, 'createCipher');
+
+    await launchApp(phone);
+
+    await waitFor(() => expect(phone.api.listRequests('GET /offices')).toHaveLength(1));
+    expect(createCipher).not.toHaveBeenCalled();
+  });
+
   it('reveals nothing on Back after a cancelled prompt', async () => {
     await launchApp(phone, 'vault');
     await press(/Inès/);
     phone.biometrics.authenticate.mockResolvedValue('cancelled');
-    await leaveAndReturn();
+    await cycleAppState();
 
     await press('Back');
 
@@ -63,7 +72,7 @@ describe('with the lock on', () => {
     await launchApp(phone, 'vault');
     await press(/Inès/);
 
-    await leaveAndReturn();
+    await cycleAppState();
 
     await screen.findByRole('heading', { name: 'Inès' });
     expect(phone.biometrics.authenticate).toHaveBeenCalledTimes(2);
@@ -98,7 +107,7 @@ describe('with the lock on', () => {
     await press('Add a document');
     await typeText('Number (optional)', '19FR7');
     phone.biometrics.authenticate.mockResolvedValue('cancelled');
-    await leaveAndReturn();
+    await cycleAppState();
 
     await press('Back');
 
@@ -110,7 +119,7 @@ describe('with the lock on', () => {
     await press('Share');
     await typeText(/^Watermark recipient/, 'Agence');
 
-    await leaveAndReturn();
+    await cycleAppState();
 
     expect(await screen.findByLabelText(/^Watermark recipient/)).toHaveDisplayValue('Agence');
   });
@@ -131,7 +140,7 @@ describe('with the lock on', () => {
     );
     await screen.findByText('In your papers: passport');
 
-    await leaveAndReturn();
+    await cycleAppState();
 
     expect(queryAnyText(/In your papers/)).toBeNull();
   });

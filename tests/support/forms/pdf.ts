@@ -2,18 +2,18 @@ import { execFileSync } from 'node:child_process';
 import { readPdfFont } from '../../../dev/forms/pdf-font';
 import { fillForm } from '../../../src/services/forms/fill-form';
 
-function runPdfToText(bytes, options) {
+export function extractPdfText(bytes, ...options) {
   return execFileSync('pdftotext', [...options, '-', '-'], { input: bytes, encoding: 'utf8' });
 }
 
 /** The text that Poppler extracts, in drawing order, with single spaces. */
 export function readPdfText(bytes) {
-  return runPdfToText(bytes, ['-raw']).replace(/\s+/g, ' ');
+  return extractPdfText(bytes, '-raw').replace(/\s+/g, ' ');
 }
 
 /** Each word of each page, with the centre of its box in PDF coordinates. */
 export function readPdfWords(bytes) {
-  const pages = runPdfToText(bytes, ['-raw', '-bbox']).split('<page ').slice(1);
+  const pages = extractPdfText(bytes, '-raw', '-bbox').split('<page ').slice(1);
   const wordPattern = /xMin="(.+?)" yMin="(.+?)" xMax="(.+?)" yMax="(.+?)">(.+?)<\/word>/g;
   return pages.flatMap((page, pageIndex) =>
     [...page.matchAll(wordPattern)].map(([, xMin, yMin, xMax, yMax, text]) => ({

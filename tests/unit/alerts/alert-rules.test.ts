@@ -166,11 +166,11 @@ describe('isAlertUnread', () => {
 it.each([
   [-1, 8, 'jusqu’à 18\u00A0h'],
   [-1, 21, 'jusqu’à demain 7\u00A0h'],
-  [-1, 72, 'jusqu’au 14 janvier'],
+  [-1, 72, 'jusqu’au 14\u00A0janvier'],
   [-1, null, 'jusqu’à nouvel ordre'],
   [21, 30, 'débute demain à 7\u00A0h'],
   [-30, -24, 'terminée hier'],
-  [-400, -336, 'terminée le 28 décembre'],
+  [-400, -336, 'terminée le 28\u00A0décembre'],
   [24, -1, 'annulée aujourd’hui'],
 ])('formats the period from hour %s to hour %s as "%s"', (startHour, endHour, expectedText) => {
   expect(formatAlertPeriod(createTimedAlert('id', 'red', startHour, endHour), NOW, 'fr')).toBe(

@@ -8,7 +8,8 @@ import { listSendLimits } from '../../../functions/src/forms/email/limits';
 import { PALETTE, TONES } from '../../../functions/src/forms/email/palette';
 import { renderText } from '../../../functions/src/forms/email/text';
 import { lightTheme } from '../../../src/constants/theme';
-import { extractPdfText, THREE_FORM_CASE } from '../../support/forms-email';
+import { THREE_FORM_CASE } from '../../support/forms-email';
+import { extractPdfText } from '../../support/forms/pdf';
 
 const PASSPORT = PROCEDURES.find(({ id }) => id === 'passport-adult-renewal');
 const REGISTRATION = PROCEDURES.find(({ id }) => id === THREE_FORM_CASE.procedureId);

@@ -39,7 +39,7 @@ describe('opening status', () => {
   it('gives the date of an opening that is a week away or more', () => {
     const office = buildOffice({ hours: parseHours('wed 09:00-12:00') });
     expect(formatStatusAt('2027-07-08 10:00', office)).toBe(
-      'Closed now · opens on 21 July at 09:00',
+      'Closed now · opens on 21\u00A0July at 09:00',
     );
   });
 

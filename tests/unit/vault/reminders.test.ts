@@ -40,7 +40,7 @@ it('names the type and date, and neither the label nor the number', async () => 
       id: `vault-${id}`,
       channelId: 'vault-reminders',
       title: 'Your ID card is due to expire',
-      body: 'It is valid until 1 June 2027. Prepare the renewal.',
+      body: 'It is valid until 1\u00A0June 2027. Prepare the renewal.',
       url: `parvis://vault/${id}`,
       date: new Date('2027-04-02T09:00'),
     },
