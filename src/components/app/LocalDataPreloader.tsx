@@ -1,6 +1,7 @@
 import { NATIONAL_CHANNEL } from '@parvis/contract/news/channel';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, type ReactElement } from 'react';
+import { useLicenceRecords } from '../../hooks/licence/use-licence-records';
 import { useNewsChannel } from '../../hooks/news/use-news-channel';
 import { useIsNewsRestored } from '../../hooks/news/use-news-list';
 import { useReportOverview } from '../../hooks/reports/use-reports';
@@ -14,12 +15,14 @@ function DocumentPreloader(): null {
   return null;
 }
 
-/** Holds the stored lists in memory, so that a tab or a tile opens with its content. */
+/** Holds stored data in memory, so that a tab or a tile opens with its content. */
 export function LocalDataPreloader({ onLoad }: { onLoad: () => void }): ReactElement | null {
   const isNationalNewsLoaded = useIsNewsRestored(NATIONAL_CHANNEL);
   const isDepartmentNewsLoaded = useIsNewsRestored(useNewsChannel('department'));
   const areReportsLoaded = !useReportOverview().query.isPending;
-  const isLoaded = isNationalNewsLoaded && isDepartmentNewsLoaded && areReportsLoaded;
+  const isLicenceLoaded = !useLicenceRecords().isPending;
+  const isLoaded =
+    isNationalNewsLoaded && isDepartmentNewsLoaded && areReportsLoaded && isLicenceLoaded;
 
   // With inline requires, the reference evaluates the library.
   useEffect(() => scheduleIdleTasks([() => FlashList]), []);
