@@ -4,6 +4,21 @@ import { commonStrings } from '../../src/constants/i18n/common';
 import { onboardingStrings } from '../../src/constants/i18n/onboarding';
 import { PREVIEW_STORAGE_KEYS } from '../stand-ins/preview/preview-storage-keys';
 
+/** A page of the preview's origin that does not run the app. */
+const IDLE_PAGE_PATH = '/idle.html';
+
+/** Chromium releases the SQLite worker's file locks some time after its page has closed. */
+const WAIT_FOR_DATABASE_RELEASE_SCRIPT = `(async () => {
+  const root = await navigator.storage.getDirectory();
+  const directory = await root.getDirectoryHandle('expo-sqlite', { create: true });
+  for await (const file of directory.values()) {
+    const openFile = () => file.createWritable({ keepExistingData: true }).catch(() => null);
+    let stream;
+    while (!(stream = await openFile())) await new Promise((resolve) => setTimeout(resolve, 20));
+    await stream.abort();
+  }
+})()`;
+
 /** Drives the preview as a resident would. */
 export class AppDriver {
   constructor(
@@ -35,11 +50,8 @@ export class AppDriver {
 
   /** Relaunches the app on a deep link path. */
   async open(path: string): Promise<void> {
-    // The previous launch's SQLite worker holds the database file until it has ended.
-    const workerExits = this.page
-      .workers()
-      .map((worker) => new Promise((resolve) => worker.once('close', resolve)));
-    await Promise.all([this.page.goto('about:blank'), ...workerExits]);
+    await this.page.goto(IDLE_PAGE_PATH);
+    await this.page.evaluate(WAIT_FOR_DATABASE_RELEASE_SCRIPT);
     await this.page.goto(`/${path}`);
   }
 
