@@ -21,12 +21,15 @@ export const DEFAULT_PROFILE: PhoneProfile = {
 
 const ACTION_TIMEOUT_MS = 30_000;
 
-export function launchBrowser(): Promise<Browser> {
+export function launchBrowser(extraArguments: string[] = []): Promise<Browser> {
   const executablePath =
     process.env.CHROMIUM_PATH ?? findExecutable('chromium') ?? findExecutable('chromium-browser');
   if (!executablePath)
     throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH.');
-  return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
+  return chromium.launch({
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', ...extraArguments],
+  });
 }
 
 /** A browser has no system font scale, so this multiplies the text sizes of each style rule. */
