@@ -41,7 +41,11 @@ export const tour: Tour = async (app, capture) => {
   // A new recipient for each run stays under the recipient limit.
   const email = `camille.${randomUUID().slice(0, 6)}@example.org`;
   await app.fill(strings.emailLabel, email);
+  await app.tap(strings.remember, 'checkbox');
   await captureSend(strings.sent(email), 'sent');
+  await app.open('settings');
+  await app.scrollToText(email);
+  await capture('remembered-address');
 
   await app.open('procedures/vehicle-registration-used');
   await app.tap(sendByEmail);
@@ -50,7 +54,6 @@ export const tour: Tour = async (app, capture) => {
   await app.fill(strings.emailLabel, 'camille@gmial.com');
   await capture('suggestion');
   await app.tap('camille@gmail.com');
-  await app.tap(strings.remember, 'checkbox');
 
   await refuseRequests(app, 503, { code: 'mail_unavailable' });
   await captureSend(strings.failureTitles.failed, 'failed');

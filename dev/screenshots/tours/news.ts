@@ -25,7 +25,7 @@ async function scrollList(app: AppDriver, offset: number): Promise<void> {
 
 /** Adds `INCOMING_ARTICLE` to the API's list, and refreshes the app by a return to the foreground. */
 async function receiveArticle(app: AppDriver): Promise<void> {
-  await app.page.route(NEWS_URL_PATTERN, async (route) => {
+  await app.page.route(/api\/news\?scope=national/, async (route) => {
     const response = await route.fetch();
     await route.fulfill({ response, json: [INCOMING_ARTICLE, ...(await response.json())] });
   });
@@ -36,6 +36,7 @@ const tourFirstLoad: Tour = async (app, capture) => {
   const strings = newsStrings[app.language];
   const { loadError, retry } = commonStrings[app.language];
   await app.stallApi('news');
+  await app.page.context().unrouteAll();
   await app.open('news?scope=department');
   await app.page.getByRole('progressbar').waitFor();
   await capture('loading');
@@ -72,6 +73,8 @@ const tourSearch: Tour = async (app, capture) => {
 export const tour: Tour = async (app, capture) => {
   const strings = newsStrings[app.language];
   const { back, sync } = commonStrings[app.language];
+  // The background sync would cache the list whose first load the tour shows.
+  await app.page.context().route(/api\/news\?scope=department/, (route) => route.abort());
   await app.completeOnboarding();
   await app.waitForText(strings.latestCampaign);
   await app.page.getByText(strings.latestCampaign).hover();

@@ -20,7 +20,7 @@ export function OfficesButton(): ReactElement {
       style={styles.button}
     >
       <Icon name="account-balance" color={colors.primary} size={20} />
-      <AppText variant="chip" color="primary" maxFontSizeMultiplier={1.2}>
+      <AppText variant="chip" color="primary">
         {offices}
       </AppText>
     </Touchable>
@@ -34,6 +34,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'center',
     gap: 2,
     paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },

@@ -21,13 +21,19 @@ export function TabHeader({ icon, tone, title, subtitle, action }: TabHeaderProp
   const isNarrow = useIsNarrow();
   const isIconVisible = !isCompact && !(isNarrow && action);
   return (
-    <View style={[styles.header, { backgroundColor: tones[tone].tint }]}>
+    <View
+      style={[
+        styles.header,
+        isCompact && styles.stackedHeader,
+        { backgroundColor: tones[tone].tint },
+      ]}
+    >
       {isIconVisible && (
         <View style={[styles.circle, { backgroundColor: tones[tone].foreground }]}>
           <Icon name={icon} color={colors.surface} />
         </View>
       )}
-      <View style={styles.text}>
+      <View style={!isCompact && styles.text}>
         <AppText variant="heading" role="heading">
           {title}
         </AppText>
@@ -48,6 +54,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     borderRadius: radii.hero,
   },
+  stackedHeader: { flexDirection: 'column', alignItems: 'flex-start' },
   circle: {
     width: sizes.control,
     height: sizes.control,

@@ -170,6 +170,20 @@ describe('the detail', () => {
     );
   });
 
+  it('dials the number of a telephone appointment', async () => {
+    const option = {
+      kind: 'appointment_phone',
+      label: 'Appeler la mairie',
+      phone: '04 76 76 36 36',
+    };
+    const phone = await openRenewal({
+      routes: { 'GET /procedures': [{ ...renewal, onlineOptions: [option] }] },
+    });
+    await pressTab('Où aller');
+    await press(/^Appeler la mairie/, 'link');
+    expect(phone.links.openUrl).toHaveBeenCalledWith('tel:0476763636');
+  });
+
   it('closes its sheet when a notification opens another screen', async () => {
     const phone = await openRenewal();
     await press('Recevoir le dossier par e-mail');
