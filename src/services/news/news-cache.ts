@@ -11,7 +11,7 @@ export function getNewsListKey(channel: NewsChannel): QueryKey {
 
 /**
  * Loads the saved list of `channel` into the query cache, then saves each fetched one for the rest
- * of the session. Unlike `isPersisted`, this bounds the saved pages and costs nothing at launch.
+ * of the session. Unlike a persisted query, this bounds the number of saved pages.
  */
 export async function connectNewsCache(
   { database, queryClient }: Session,
