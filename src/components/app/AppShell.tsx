@@ -25,6 +25,9 @@ interface AppShellProps {
  */
 type LaunchPhase = 'first_frame' | 'local_data' | 'complete';
 
+/** Alerts must sync even if a local read, such as a photo's recovery, does not finish. */
+const LOCAL_DATA_TIMEOUT_MS = 2000;
+
 /** Everything that needs an open session: screens, overlays and background tasks. */
 export function AppShell({ Navigator }: AppShellProps): ReactElement {
   const { services, restoreDeferredQueries } = useSession();
@@ -40,6 +43,12 @@ export function AppShell({ Navigator }: AppShellProps): ReactElement {
     () => void restoreDeferredQueries().then(() => setPhase('complete')),
     [restoreDeferredQueries],
   );
+
+  useEffect(() => {
+    if (phase !== 'local_data') return;
+    const timer = setTimeout(completeLaunch, LOCAL_DATA_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [phase, completeLaunch]);
 
   const handleNavigatorReady = useCallback(
     (isOnHome: boolean) => {

@@ -259,6 +259,20 @@ describe('draft', () => {
     });
   });
 
+  it('does not hold back the alert sync while its photo is being recovered', async () => {
+    await openForm();
+    await killAppWithCameraOpen();
+    phone.photos.recoverPendingPhoto.mockReturnValue(new Promise(() => undefined));
+
+    await restartApp(phone);
+
+    await waitFor(() => expect(phone.photos.recoverPendingPhoto).toHaveBeenCalled());
+    const requestCount = phone.api.listRequests('GET /alerts').length;
+    await waitFor(() =>
+      expect(phone.api.listRequests('GET /alerts').length).toBeGreaterThan(requestCount),
+    );
+  });
+
   it('ignores a pending photo if its own picker had closed', async () => {
     await openForm();
     await fillForm();
