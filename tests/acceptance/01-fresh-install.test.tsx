@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createEmulatorPhone, launchApp, press } from '../support/app';
+import { createEmulatorPhone, findTile, launchApp, press } from '../support/app';
 
 const TILE_NAMES = [
   'Emergency',
@@ -33,6 +33,6 @@ it('opens Home with nine tiles after the pilot department is chosen', async () =
   await press('Not now');
 
   for (const name of TILE_NAMES) {
-    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+    expect(await findTile(name)).toBeOnTheScreen();
   }
 });

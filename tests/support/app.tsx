@@ -60,13 +60,22 @@ export async function press(name, role = 'button') {
 }
 
 /** On iOS a tab has the button role, and differs from a tile by having a selected state. */
-export function findTab(name) {
+function findControl(role, name, isTab) {
   return waitFor(() => {
-    const controls = screen.getAllByRole(TAB_ROLE, { name });
-    const tabs = controls.filter(({ props }) => props.accessibilityState.selected !== undefined);
-    expect(tabs).toHaveLength(1);
-    return tabs[0];
+    const controls = screen
+      .getAllByRole(role, { name })
+      .filter(({ props }) => (props.accessibilityState.selected !== undefined) === isTab);
+    expect(controls).toHaveLength(1);
+    return controls[0];
   });
+}
+
+export function findTab(name) {
+  return findControl(TAB_ROLE, name, true);
+}
+
+export function findTile(name) {
+  return findControl('button', name, false);
 }
 
 export async function pressTab(name) {
